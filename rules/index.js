@@ -2,3 +2,14 @@ export { ANSWER_FORMS, markAnswer, matchMistake } from './answers/markAnswer.js'
 export * from './answers/padEntry.js';
 export * from './answers/readNumber.js';
 export * from './slots.js';
+export * from './cachedPlan.js';
+export * from './course.js';
+export * from './pacing.js';
+export * from './progress/applySession.js';
+export { REVIEWS_BEFORE_RETAKE } from './progress/checkResults.js';
+export { canMoveOn, moveUpIfFinished, WINDOW_LENGTH, windowRun } from './progress/gradeMoves.js';
+export { currentPlace, isCheckOrReviewDue, startProgress } from './progress/place.js';
+export * from './scores.js';
+export * from './selection/planSessions.js';
+export * from './selection/presentPlan.js';
+export * from './sessionTimes.js';
