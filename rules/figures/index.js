@@ -1,0 +1,2 @@
+export { describeFigure } from './describeFigure.js';
+export { FIGURE_TYPES, figureFaults } from './figureFaults.js';

@@ -1,0 +1,34 @@
+import { readNumber } from '../answers/readNumber.js';
+
+/** A figure's value, an integer or exact text, as a Fraction. */
+export const exactValue = (value) => readNumber(String(value)).value;
+
+/** A figure's value as a float: for placing things, never for writing them. */
+export const roughValue = (value) => exactValue(value).valueOf();
+
+export const sumOf = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+/** 0, 1, … up to but not including `count`. */
+export const upTo = (count) => Array.from({ length: count }, (_, index) => index);
+
+/** How many steps lead from `min` to `max`. Not whole when the step doesn't fit. */
+export const stepCount = ({ min = 0, max, step }) =>
+  exactValue(max).sub(exactValue(min)).div(exactValue(step)).valueOf();
+
+/** The text of the tick `index` steps along a scale, in the notation of its step. */
+export function tickText({ min = 0, step }, index) {
+  const value = exactValue(step).mul(index).add(exactValue(min));
+  if (String(step).includes('/')) return value.toFraction(true);
+  return value.toString().replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+export const binText = ({ min, width }, index) =>
+  `${min + index * width}–${min + (index + 1) * width - 1}`;
+
+/** The sizes of a whole's parts, whether it gives them or only their number. */
+export const partSizes = ({ parts }) => (Array.isArray(parts) ? parts : Array(parts).fill(1));
+
+export const filledIndexes = ({ filled = 0 }) => (Array.isArray(filled) ? filled : upTo(filled));
+
+/** A number line's own label as `{ at, text }`. */
+export const lineLabel = (label) => (label.at == null ? { at: label, text: label } : label);
