@@ -1,0 +1,3 @@
+import { evaluate, onPrompt } from './reading.js';
+
+export default [onPrompt(/^(.+) = \?$/, ({ match }) => evaluate(match[1]))];

@@ -1,0 +1,9 @@
+export default {
+  key: 'g1-u5',
+  grade: 1,
+  order: 5,
+  chapter: 'Addition and subtraction',
+  title: 'Adding tens and ones',
+  buildsOn: null,
+  lessons: {},
+};

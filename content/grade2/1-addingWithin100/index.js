@@ -1,0 +1,9 @@
+export default {
+  key: 'g2-u1',
+  grade: 2,
+  order: 1,
+  chapter: 'Addition and subtraction',
+  title: 'Adding within 100',
+  buildsOn: 'g1-u5',
+  lessons: {},
+};

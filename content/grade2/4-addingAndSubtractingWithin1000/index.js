@@ -1,0 +1,9 @@
+export default {
+  key: 'g2-u4',
+  grade: 2,
+  order: 4,
+  chapter: 'Addition and subtraction',
+  title: 'Adding and subtracting within 1,000',
+  buildsOn: 'g1-u5',
+  lessons: {},
+};

@@ -1,0 +1,9 @@
+export default {
+  key: 'g2-u7',
+  grade: 2,
+  order: 7,
+  chapter: 'Data',
+  title: 'Graphs and line plots',
+  buildsOn: 'g1-u7',
+  lessons: {},
+};

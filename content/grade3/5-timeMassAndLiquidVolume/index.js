@@ -1,0 +1,9 @@
+export default {
+  key: 'g3-u5',
+  grade: 3,
+  order: 5,
+  chapter: 'Measurement',
+  title: 'Time, mass and liquid volume',
+  buildsOn: 'g2-u6',
+  lessons: {},
+};

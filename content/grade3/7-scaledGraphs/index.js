@@ -1,0 +1,9 @@
+export default {
+  key: 'g3-u7',
+  grade: 3,
+  order: 7,
+  chapter: 'Data',
+  title: 'Scaled graphs',
+  buildsOn: 'g2-u7',
+  lessons: {},
+};

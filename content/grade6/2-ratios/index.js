@@ -1,0 +1,9 @@
+export default {
+  key: 'g6-u2',
+  grade: 6,
+  order: 2,
+  chapter: 'Ratios and proportions',
+  title: 'Ratios',
+  buildsOn: 'g5-u5',
+  lessons: {},
+};
