@@ -1,4 +1,4 @@
-import { array, object } from 'yup';
+import { array, lazy, object } from 'yup';
 import { MAX_ANSWER_LENGTH } from '../answers/readNumber.js';
 import { LIMITS, quantity, text, uuid } from './fields.js';
 
@@ -59,6 +59,16 @@ const allDifferIn = (field) => (attempts) => {
   return new Set(values).size === values.length;
 };
 
+const shortList = array()
+  .typeError('This must be a list.')
+  .required('The attempts are missing.')
+  .max(LIMITS.attempts.max, `A session has at most ${LIMITS.attempts.max} attempts.`);
+
+const attemptList = shortList
+  .of(attempt)
+  .test('problems', 'A problem is answered twice.', allDifferIn('problemId'))
+  .test('ids', 'Two attempts have the same id.', allDifferIn('clientId'));
+
 export const sessionUploadSchema = object({
   planId: uuid(),
   timeZone: timeZoneSchema,
@@ -67,10 +77,6 @@ export const sessionUploadSchema = object({
     .oneOf(['completed', 'abandoned'], 'This must be completed or abandoned.'),
   startedAt: time,
   endedAt: time,
-  attempts: array(attempt)
-    .typeError('This must be a list.')
-    .required('The attempts are missing.')
-    .max(LIMITS.attempts.max, `A session has at most ${LIMITS.attempts.max} attempts.`)
-    .test('problems', 'A problem is answered twice.', allDifferIn('problemId'))
-    .test('ids', 'Two attempts have the same id.', allDifferIn('clientId')),
+  // A list that is too long is refused unread, since checking thousands of items takes seconds.
+  attempts: lazy((given) => (given?.length > LIMITS.attempts.max ? shortList : attemptList)),
 });

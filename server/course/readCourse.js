@@ -1,0 +1,30 @@
+import { Transaction } from 'sequelize';
+import { LESSON_FIELDS, PROBLEM_FIELDS, UNIT_FIELDS } from './fields.js';
+
+const ONE_SNAPSHOT = { isolationLevel: Transaction.ISOLATION_LEVELS.REPEATABLE_READ };
+
+/** Gives each parent a list, under `name`, of the rows that point at it. */
+function nest(parents, name, rows, foreignKey) {
+  const lists = new Map(parents.map(({ id }) => [id, []]));
+  for (const { [foreignKey]: parentId, ...row } of rows) lists.get(parentId).push(row);
+  return parents.map((parent) => ({ ...parent, [name]: lists.get(parent.id) }));
+}
+
+/** The live course as `{ revision, units }`, in textbook order. */
+export function readCourse(database) {
+  const { CourseState, Unit, Lesson, Problem } = database.models;
+
+  return database.transaction(ONE_SNAPSHOT, async (transaction) => {
+    const read = (Model, fields, order, where) =>
+      Model.findAll({ attributes: ['id', ...fields], where, order, raw: true, transaction });
+
+    const { revision } = await CourseState.findOne({ transaction });
+    const units = await read(Unit, UNIT_FIELDS, ['grade', 'order', 'key']);
+    const lessons = await read(Lesson, ['unitId', ...LESSON_FIELDS], ['order', 'key']);
+    const problems = await read(Problem, ['lessonId', ...PROBLEM_FIELDS], ['position'], {
+      retiredAt: null,
+    });
+    const wholeLessons = nest(lessons, 'problems', problems, 'lessonId');
+    return { revision, units: nest(units, 'lessons', wholeLessons, 'unitId') };
+  });
+}
