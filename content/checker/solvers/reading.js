@@ -4,6 +4,7 @@ import { readNumber } from '@tenleaf/rules';
 import { NUMBER } from '../evaluate.js';
 
 export { evaluate, isTrue } from '../evaluate.js';
+export { findUnknown } from './findUnknown.js';
 
 const SIGNED_NUMBER = new RegExp(`−?${NUMBER}`, 'g');
 
