@@ -37,20 +37,39 @@ export const fontSizes = {
   prompt: 24,
   key: 28,
   display: 32,
+  brand: 40,
   sum: 44,
   score: 64,
 };
 
-export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
+export const space = { xxs: 2, xs: 4, tight: 6, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 
 export const radii = { chip: 12, button: 16, card: 20, round: 999 };
 
 export const sizes = {
   target: 48,
   button: 58,
+  field: 56,
+  header: 64,
+  badge: 40,
+  icon: 24,
+  smallIcon: 18,
   border: 2,
   lip: 6,
   childColumn: 480,
+  readingColumn: 560,
   parentColumn: 900,
   tabletWidth: 720,
 };
+
+/** A color with the wash that it is drawn on, for chips, notices, badges and avatars. */
+export const tones = {
+  mint: { ink: colors.mint, wash: colors.mintWash },
+  amber: { ink: colors.amber, wash: colors.amberWash },
+  error: { ink: colors.error, wash: colors.errorWash },
+  sky: { ink: colors.sky, wash: colors.skyWash },
+  lilac: { ink: colors.lilac, wash: colors.lilacWash },
+  muted: { ink: colors.muted, wash: colors.raised },
+};
+
+export const opacity = { pressed: 0.6, disabled: 0.4 };

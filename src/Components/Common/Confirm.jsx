@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { colors, space } from '@/theme';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Text } from './Text';
+
+/** A question asked in place of the button that raised it. */
+export function Confirm({
+  title,
+  message,
+  confirmTitle,
+  cancelTitle = 'Cancel',
+  onConfirm,
+  onCancel,
+  confirmVariant = 'primary',
+  cancelVariant = 'secondary',
+  busy,
+  style,
+  children,
+}) {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <Card style={[styles.card, style]}>
+      <View role="alert" style={styles.words}>
+        <Text variant="title">{title}</Text>
+        {message && <Text variant="small">{message}</Text>}
+      </View>
+      {children}
+      <View style={styles.answers}>
+        <Button
+          title={cancelTitle}
+          variant={cancelVariant}
+          disabled={busy}
+          onPress={onCancel}
+          style={styles.answer}
+        />
+        <Button
+          title={confirmTitle}
+          variant={confirmVariant}
+          busy={busy}
+          onPress={onConfirm}
+          style={styles.answer}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderColor: colors.line },
+  words: { gap: space.xs },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  answer: { flexGrow: 1, minWidth: '40%' },
+});

@@ -1,0 +1,68 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colors, sizes, space } from '@/theme';
+
+const GRADIENT = [colors.backgroundTop, colors.background];
+const WIDTHS = {
+  child: sizes.childColumn,
+  reading: sizes.readingColumn,
+  wide: sizes.parentColumn,
+};
+
+/** A centered column, clear of notches and the keyboard. `header` and `footer` don't scroll. */
+export function Screen({
+  width = 'child',
+  header,
+  footer,
+  scroll = true,
+  scrollRef,
+  refreshing = false,
+  onRefresh,
+  contentStyle,
+  children,
+}) {
+  const column = [styles.column, { maxWidth: WIDTHS[width] }];
+  const content = [column, styles.content, !header && styles.top, !footer && styles.bottom];
+  const refreshControl = onRefresh && (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={onRefresh}
+      tintColor={colors.mint}
+      colors={[colors.mint]}
+      progressBackgroundColor={colors.raised}
+    />
+  );
+
+  return (
+    <LinearGradient colors={GRADIENT} style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <SafeAreaView role="main" style={styles.fill}>
+          {header && <View style={column}>{header}</View>}
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={[content, contentStyle]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[content, styles.fill, contentStyle]}>{children}</View>
+          )}
+          {footer && <View style={[column, styles.footer, styles.bottom]}>{footer}</View>}
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.xl },
+  content: { flexGrow: 1, gap: space.md },
+  top: { paddingTop: space.xl },
+  bottom: { paddingBottom: space.xl },
+  footer: { gap: space.md, paddingTop: space.md },
+});

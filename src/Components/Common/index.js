@@ -1,0 +1,18 @@
+export { Avatar } from './Avatar';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Chip } from './Chip';
+export { Confirm } from './Confirm';
+export { ErrorNotice } from './ErrorNotice';
+export { Field } from './Field';
+export { Flat, IconButton, TextLink } from './Flat';
+export { Header } from './Header';
+export { Icon, IconBadge } from './Icon';
+export { ListRow } from './ListRow';
+export { Notice } from './Notice';
+export { ProgressBar } from './ProgressBar';
+export { Screen } from './Screen';
+export { Sprout } from './Sprout';
+export { EmptyState, ErrorState, LoadingState, QueryState } from './States';
+export { Tactile } from './Tactile';
+export { Text } from './Text';
