@@ -1,3 +1,4 @@
+import numberToWords from 'number-to-words';
 import pluralize from 'pluralize';
 import { exact, isShortDecimal, mixed, num } from './numbers.js';
 
@@ -29,3 +30,6 @@ export const capitalize = (text) => text[0].toUpperCase() + text.slice(1);
 /** "3, 4 and 5". */
 export const list = (items, joiner = 'and') =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} ${joiner} ${items.at(-1)}` : `${items[0]}`;
+
+/** A whole number in words: "four thousand, two hundred thirty-one". */
+export const inWords = (number) => numberToWords.toWords(number);
