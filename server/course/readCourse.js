@@ -1,7 +1,4 @@
-import { Transaction } from 'sequelize';
 import { LESSON_FIELDS, PROBLEM_FIELDS, UNIT_FIELDS } from './fields.js';
-
-const ONE_SNAPSHOT = { isolationLevel: Transaction.ISOLATION_LEVELS.REPEATABLE_READ };
 
 /** Gives each parent a list, under `name`, of the rows that point at it. */
 function nest(parents, name, rows, foreignKey) {
@@ -11,20 +8,19 @@ function nest(parents, name, rows, foreignKey) {
 }
 
 /** The live course as `{ revision, units }`, in textbook order. */
-export function readCourse(database) {
+export async function readCourse(database, transaction) {
+  if (!transaction) return database.snapshot((own) => readCourse(database, own));
+
   const { CourseState, Unit, Lesson, Problem } = database.models;
+  const read = (Model, fields, order, where) =>
+    Model.findAll({ attributes: ['id', ...fields], where, order, raw: true, transaction });
 
-  return database.transaction(ONE_SNAPSHOT, async (transaction) => {
-    const read = (Model, fields, order, where) =>
-      Model.findAll({ attributes: ['id', ...fields], where, order, raw: true, transaction });
-
-    const { revision } = await CourseState.findOne({ transaction });
-    const units = await read(Unit, UNIT_FIELDS, ['grade', 'order', 'key']);
-    const lessons = await read(Lesson, ['unitId', ...LESSON_FIELDS], ['order', 'key']);
-    const problems = await read(Problem, ['lessonId', ...PROBLEM_FIELDS], ['position'], {
-      retiredAt: null,
-    });
-    const wholeLessons = nest(lessons, 'problems', problems, 'lessonId');
-    return { revision, units: nest(units, 'lessons', wholeLessons, 'unitId') };
+  const { revision } = await CourseState.findOne({ transaction });
+  const units = await read(Unit, UNIT_FIELDS, ['grade', 'order', 'key']);
+  const lessons = await read(Lesson, ['unitId', ...LESSON_FIELDS], ['order', 'key']);
+  const problems = await read(Problem, ['lessonId', ...PROBLEM_FIELDS], ['position'], {
+    retiredAt: null,
   });
+  const wholeLessons = nest(lessons, 'problems', problems, 'lessonId');
+  return { revision, units: nest(units, 'lessons', wholeLessons, 'unitId') };
 }

@@ -1,9 +1,15 @@
-import { QueryTypes, Sequelize } from 'sequelize';
+import { userInfo } from 'node:os';
+import { QueryTypes, Sequelize, Transaction } from 'sequelize';
 import { defineModels } from '../models/index.js';
+
+// As psql does. The driver would fall back on $USER, which a service may not have.
+const userFor = ({ username, searchParams }) =>
+  username || searchParams.get('user') || process.env.PGUSER || userInfo().username;
 
 /** Connects on first use, and again whenever a connection is lost. */
 export function openDatabase({ databaseUrl, poolSize = 1 }) {
   const sequelize = new Sequelize(databaseUrl, {
+    username: userFor(new URL(databaseUrl)),
     logging: false,
     define: { underscored: true, timestamps: false },
     pool: { max: poolSize, acquire: 15_000, idle: 60_000 },
@@ -19,7 +25,10 @@ export function openDatabase({ databaseUrl, poolSize = 1 }) {
   return {
     sequelize,
     models: defineModels(sequelize),
-    transaction: (...args) => sequelize.transaction(...args),
+    transaction: (work) => sequelize.transaction(work),
+    /** A transaction whose reads all see one moment. */
+    snapshot: (work) =>
+      sequelize.transaction({ isolationLevel: Transaction.ISOLATION_LEVELS.REPEATABLE_READ }, work),
     /** Runs SQL with `$name` parameters from `bind`, and gives its rows. */
     query: (sql, bind, transaction) =>
       sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }),
