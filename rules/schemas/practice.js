@@ -1,6 +1,6 @@
 import { array, lazy, object } from 'yup';
 import { MAX_ANSWER_LENGTH } from '../answers/readNumber.js';
-import { LIMITS, quantity, text, uuid } from './fields.js';
+import { flag, LIMITS, quantity, text, uuid } from './fields.js';
 
 const MAX_INTEGER = 2 ** 31 - 1;
 const ISO_TIME = /^(\d{4}|[+-]\d{6})-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
@@ -50,6 +50,7 @@ const attempt = object({
     .min(0, 'This can’t be negative.')
     .max(MAX_INTEGER, 'This is too large.'),
   answeredAt: time,
+  skipped: flag(),
 })
   .required('This must be an attempt.')
   .typeError('This must be an attempt.');

@@ -7,6 +7,7 @@ import {
 } from '@tenleaf/rules/schemas';
 import { changePassword, signIn, signUp } from './credentials.js';
 import { deleteAccount } from './deleteAccount.js';
+import { exportFamily } from './exportFamily.js';
 import { requestReset, resetPassword } from './passwordReset.js';
 import { countPasswordTry } from './passwordTries.js';
 import { endToken } from './tokens.js';
@@ -75,6 +76,12 @@ export const accountRoutes = [
       const trier = { caller, email: caller.email };
       await countPasswordTry(context, trier, () => changePassword(context, caller, body));
     },
+  },
+  {
+    method: 'get',
+    path: '/account/export',
+    access: 'recent',
+    handler: (context, { caller }) => exportFamily(context, caller.parentId),
   },
   {
     method: 'delete',

@@ -32,6 +32,9 @@ export class ApiError extends Error {
 /** `fields` has a message for each field at fault. */
 export const invalidFields = (fields) => new ApiError('validation', { fields });
 
+export const unreadableBody = () =>
+  invalidFields({ body: 'Send a JSON object, as application/json.' });
+
 // PostgreSQL's classes for a lost connection, a deadlock, no resources and a shutdown.
 const PASSING_FAULT = /^(08|40|53|57)/;
 
@@ -46,7 +49,7 @@ function toApiError(error) {
   if (error instanceof URIError) return invalidFields({ path: 'This address can’t be read.' });
   if (error.status === 413) return new ApiError('tooLarge');
   // Express's body reader marks the faults that are the sender's.
-  if (error.expose) return invalidFields({ body: 'This must be a JSON object.' });
+  if (error.expose) return unreadableBody();
   return new ApiError(isDatabaseAway(error) ? 'unavailable' : 'internal');
 }
 

@@ -1,5 +1,5 @@
 import { ValidationError } from 'yup';
-import { invalidFields } from './errors.js';
+import { invalidFields, unreadableBody } from './errors.js';
 
 const OPTIONS = { abortEarly: false, stripUnknown: true, disableStackTrace: true };
 
@@ -11,7 +11,7 @@ const namedFields = (schema, given) =>
 
 /** Gives the checked `params`, `query` and `body`, or throws with every field at fault. */
 export function validateRequest(schemas = {}, request) {
-  if (Array.isArray(request.body)) throw invalidFields({ body: 'This must be a JSON object.' });
+  if (schemas.body && request.body?.constructor !== Object) throw unreadableBody();
   const input = {};
   const fields = {};
   for (const [part, schema] of Object.entries(schemas)) {

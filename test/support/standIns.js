@@ -1,4 +1,5 @@
 import { milliseconds } from 'date-fns/milliseconds';
+import { createLogger } from '../../server/logger.js';
 
 /** Follows the real time until it is `set`, and then stands still. `advance({ days: 1 })` moves either. */
 export function createTestClock(start) {
@@ -27,4 +28,10 @@ export function createCaughtMailer() {
       this.sent.push(mail);
     },
   };
+}
+
+/** The production logger, with its output kept in `lines`. */
+export function createCaughtLog() {
+  const lines = [];
+  return { lines, logger: createLogger({ write: (line) => lines.push(line) }) };
 }

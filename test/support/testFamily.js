@@ -26,6 +26,12 @@ export async function signUpFamily({ url, context }, credentials) {
       Object.assign(family, { token: body.token, api: createApiClient(url, body.token) });
     },
 
+    /** The API as a second device of this family sees it. */
+    async signInElsewhere() {
+      const { body } = await createApiClient(url).post('/auth/sign-in', login).expect(200);
+      return createApiClient(url, body.token);
+    },
+
     grantSlot: ({ months = 12 } = {}) => grantSlot(context, parent.id, { months }),
 
     /** Grants a slot and adds a child, who is given back as the API shows them. */
