@@ -1,3 +1,9 @@
+import arrays from './arrays.js';
+import equalGroups from './equalGroups.js';
+import multiplyTens from './multiplyTens.js';
+import strategies from './strategies.js';
+import timesTables from './timesTables.js';
+
 export default {
   key: 'g3-u1',
   grade: 3,
@@ -5,5 +11,5 @@ export default {
   chapter: 'Multiplication and division',
   title: 'Multiplication',
   buildsOn: 'g2-u5',
-  lessons: {},
+  lessons: { equalGroups, arrays, timesTables, strategies, multiplyTens },
 };

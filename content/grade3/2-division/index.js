@@ -1,3 +1,8 @@
+import divisionFacts from './divisionFacts.js';
+import factFamilies from './factFamilies.js';
+import grouping from './grouping.js';
+import sharing from './sharing.js';
+
 export default {
   key: 'g3-u2',
   grade: 3,
@@ -5,5 +10,5 @@ export default {
   chapter: 'Multiplication and division',
   title: 'Division',
   buildsOn: 'g2-u5',
-  lessons: {},
+  lessons: { sharing, grouping, factFamilies, divisionFacts },
 };

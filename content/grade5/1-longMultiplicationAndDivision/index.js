@@ -1,3 +1,9 @@
+import divideByTens from './divideByTens.js';
+import largerProducts from './largerProducts.js';
+import multiplyByTwoDigits from './multiplyByTwoDigits.js';
+import remainders from './remainders.js';
+import twoDigitDivisors from './twoDigitDivisors.js';
+
 export default {
   key: 'g5-u1',
   grade: 5,
@@ -5,5 +11,5 @@ export default {
   chapter: 'Multiplication and division',
   title: 'Long multiplication and division',
   buildsOn: 'g4-u2',
-  lessons: {},
+  lessons: { multiplyByTwoDigits, largerProducts, divideByTens, twoDigitDivisors, remainders },
 };
