@@ -8,6 +8,12 @@ export const roughValue = (value) => exactValue(value).valueOf();
 
 export const sumOf = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
+/** The edges of lengths laid end to end: 0, the first, the first two, and so on. */
+export const runningTotals = (lengths) => [
+  0,
+  ...lengths.map((_, index) => sumOf(lengths.slice(0, index + 1))),
+];
+
 /** 0, 1, … up to but not including `count`. */
 export const upTo = (count) => Array.from({ length: count }, (_, index) => index);
 
@@ -15,11 +21,13 @@ export const upTo = (count) => Array.from({ length: count }, (_, index) => index
 export const stepCount = ({ min = 0, max, step }) =>
   exactValue(max).sub(exactValue(min)).div(exactValue(step)).valueOf();
 
+export const withCommas = (number) =>
+  String(number).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+
 /** The text of the tick `index` steps along a scale, in the notation of its step. */
 export function tickText({ min = 0, step }, index) {
   const value = exactValue(step).mul(index).add(exactValue(min));
-  if (String(step).includes('/')) return value.toFraction(true);
-  return value.toString().replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+  return String(step).includes('/') ? value.toFraction(true) : withCommas(value.toString());
 }
 
 export const binText = ({ min, width }, index) =>
@@ -32,3 +40,5 @@ export const filledIndexes = ({ filled = 0 }) => (Array.isArray(filled) ? filled
 
 /** A number line's own label as `{ at, text }`. */
 export const lineLabel = (label) => (label.at == null ? { at: label, text: label } : label);
+
+export const clockText = ({ hour, minute }) => `${hour}:${String(minute).padStart(2, '0')}`;

@@ -1,10 +1,10 @@
-import { roughValue, stepCount, tickText } from '../values.js';
+import { clockText, roughValue, stepCount, tickText } from '../values.js';
 import { counted, listed, marksFrom, named } from './words.js';
 
 const onDial = (number) => number % 12 || 12;
 
 export function clock({ hour, minute, digital }) {
-  if (digital) return [`a digital clock that shows ${hour}:${String(minute).padStart(2, '0')}`];
+  if (digital) return [`a digital clock that shows ${clockText({ hour, minute })}`];
   const shortHand = minute ? `between ${hour} and ${onDial(hour + 1)}` : `at ${hour}`;
   const longHand = marksFrom(minute % 5, 'past', onDial(Math.floor(minute / 5)));
   return ['a clock', `the short hand is ${shortHand}`, `the long hand is ${longHand}`];
