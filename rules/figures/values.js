@@ -39,6 +39,7 @@ export const partSizes = ({ parts }) => (Array.isArray(parts) ? parts : Array(pa
 export const filledIndexes = ({ filled = 0 }) => (Array.isArray(filled) ? filled : upTo(filled));
 
 /** A number line's own label as `{ at, text }`. */
-export const lineLabel = (label) => (label.at == null ? { at: label, text: label } : label);
+export const lineLabel = (label) =>
+  typeof label === 'object' ? label : { at: label, text: label };
 
 export const clockText = ({ hour, minute }) => `${hour}:${String(minute).padStart(2, '0')}`;
