@@ -9,6 +9,12 @@ export default {
     explanation: 'For 9 − 3 your child says “9, 8, 7”, so the answer comes out one too big.',
     tryAtHome: 'Number the stairs, stand on one and step down, counting only when a foot lands.',
   },
+  countsMarksNotHops: {
+    title: 'Counts the marks on a number line, not the hops',
+    explanation:
+      'From 3 to 7 your child counts five marks, where there are four hops between them.',
+    tryAtHome: 'Chalk a number line outside, and count each jump aloud in the air.',
+  },
   countsOnePart: {
     title: 'Gives one part in place of the total',
     explanation: 'Your child answers with one of the groups, without putting the groups together.',
@@ -33,7 +39,7 @@ export default {
     tryAtHome: 'Act the problem out with snacks, and ask whether the pile grows or shrinks.',
   },
   addsTheNumbersShown: {
-    title: 'Adds the two numbers around a blank',
+    title: 'Adds the two numbers when a part is missing',
     explanation: 'For 3 + ? = 7 your child sees the plus sign and answers 10.',
     tryAtHome:
       'Read it aloud as “3 and how many more make 7?”, then put the answer in the blank to check it.',

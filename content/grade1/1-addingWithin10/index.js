@@ -1,4 +1,8 @@
+import addInAnyOrder from './addInAnyOrder.js';
+import countOn from './countOn.js';
+import partsOfANumber from './partsOfANumber.js';
 import putTogether from './putTogether.js';
+import theEqualSign from './theEqualSign.js';
 
 export default {
   key: 'g1-u1',
@@ -7,5 +11,5 @@ export default {
   chapter: 'Addition and subtraction',
   title: 'Adding within 10',
   buildsOn: null,
-  lessons: { putTogether },
+  lessons: { putTogether, countOn, partsOfANumber, addInAnyOrder, theEqualSign },
 };

@@ -1,3 +1,9 @@
+import additionFacts from './additionFacts.js';
+import carryATen from './carryATen.js';
+import missingParts from './missingParts.js';
+import severalNumbers from './severalNumbers.js';
+import tensThenOnes from './tensThenOnes.js';
+
 export default {
   key: 'g2-u1',
   grade: 2,
@@ -5,5 +11,5 @@ export default {
   chapter: 'Addition and subtraction',
   title: 'Adding within 100',
   buildsOn: 'g1-u5',
-  lessons: {},
+  lessons: { additionFacts, tensThenOnes, carryATen, severalNumbers, missingParts },
 };

@@ -1,3 +1,9 @@
+import checkByAdding from './checkByAdding.js';
+import oneAndTwoSteps from './oneAndTwoSteps.js';
+import subtractionFacts from './subtractionFacts.js';
+import tensThenOnes from './tensThenOnes.js';
+import tradeATen from './tradeATen.js';
+
 export default {
   key: 'g2-u2',
   grade: 2,
@@ -5,5 +11,5 @@ export default {
   chapter: 'Addition and subtraction',
   title: 'Subtracting within 100',
   buildsOn: 'g1-u4',
-  lessons: {},
+  lessons: { subtractionFacts, tensThenOnes, tradeATen, checkByAdding, oneAndTwoSteps },
 };

@@ -1,3 +1,9 @@
+import addFluently from './addFluently.js';
+import estimatesAndShortcuts from './estimatesAndShortcuts.js';
+import nearestHundred from './nearestHundred.js';
+import nearestTen from './nearestTen.js';
+import subtractFluently from './subtractFluently.js';
+
 export default {
   key: 'g3-u3',
   grade: 3,
@@ -5,5 +11,5 @@ export default {
   chapter: 'Addition and subtraction',
   title: 'Rounding, adding and subtracting',
   buildsOn: 'g2-u4',
-  lessons: {},
+  lessons: { nearestTen, nearestHundred, addFluently, subtractFluently, estimatesAndShortcuts },
 };

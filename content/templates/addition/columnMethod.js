@@ -51,6 +51,7 @@ function subtractColumn(top, bottom, place) {
   const taken = digitAt(bottom, place);
   const opening =
     heading(place) + (hasLent ? ` the ${digitAt(top, place)} is now ${digit}, so` : '');
+  if (place > bottom && digit) return `${opening} bring down the ${digit}.`;
   if (digit >= taken) return `${opening} ${digit} − ${taken} = ${digit - taken}.`;
 
   const lender = placesOf(top).findLast((other) => other > place && digitAt(top, other));

@@ -7,6 +7,9 @@ import { carriesIn } from './columnMethod.js';
 export const drawFrom = (random, [least, most, step = 1]) =>
   least + step * random.int(0, Math.floor((most - least) / step));
 
+// A 40 that turns up among two-digit numbers makes a problem easier than its difficulty says.
+const isRoundByChance = (number, [least, , step]) => !step && least > 10 && number % 10 === 0;
+
 /**
  * A drawer of facts, from a recipe for each difficulty: spans for `first` and `second` and, if they
  * matter, a span for `total`, the number of `carries` and any other test, `where`.
@@ -17,6 +20,7 @@ export const facts =
     const recipe = level(difficulty, ...recipes);
     const { total: [least, most] = [0, Infinity], carries, where = () => true } = recipe;
     const [first, second] = [drawFrom(random, recipe.first), drawFrom(random, recipe.second)];
+    if (isRoundByChance(first, recipe.first) || isRoundByChance(second, recipe.second)) return null;
     const fact = { first, second, total: first + second };
     const carriesFit = carries === undefined || carriesIn([first, second]) === carries;
     return carriesFit && fact.total >= least && fact.total <= most && where(fact) ? fact : null;
@@ -65,4 +69,10 @@ export const WITHIN_1000 = facts(
   { first: [111, 345], second: [111, 234], carries: 0 },
   { first: [125, 590], second: [114, 390], carries: 1 },
   { first: [146, 689], second: [135, 489], total: [400, 999], carries: 2 },
+);
+
+export const REGROUP_WITHIN_1000 = facts(
+  { first: [115, 359], second: [15, 69], carries: 1 },
+  { first: [135, 590], second: [124, 390], carries: 1 },
+  { first: [156, 689], second: [145, 589], total: [500, 999], carries: 2 },
 );

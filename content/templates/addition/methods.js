@@ -20,11 +20,12 @@ function counting(from, to) {
   return `Start at ${from} and count ${to > from ? 'on' : 'back'} ${amount}: ${numbers}.`;
 }
 
-function addingSteps(big, small) {
+function addingSteps(first, second) {
+  const [big, small] = [Math.max(first, second), Math.min(first, second)];
   if (small >= 10) {
     return [
-      `Add the tens: ${plus(tensOf(big), tensOf(small))}.`,
-      `Add the ones: ${plus(onesOf(big), onesOf(small))}.`,
+      `Add the tens: ${plus(tensOf(first), tensOf(second))}.`,
+      `Add the ones: ${plus(onesOf(first), onesOf(second))}.`,
       `Put them together: ${plus(tensOf(big) + tensOf(small), onesOf(big) + onesOf(small))}.`,
     ];
   }
@@ -60,7 +61,7 @@ export function adding(first, second) {
   const isCounted = answer <= 10;
   return {
     answer,
-    steps: isCounted ? [counting(big, answer), plus(first, second)] : addingSteps(big, small),
+    steps: isCounted ? [counting(big, answer), plus(first, second)] : addingSteps(first, second),
     mistakes:
       answer <= 20
         ? { countsStartingNumber: answer - 1, subtractsInsteadOfAdding: big - small }
@@ -73,15 +74,17 @@ export function adding(first, second) {
 }
 
 export const countingUp = (part, total) =>
-  `Count up from ${part} to ${total}: ${range(part + 1, total).join(', ')}. That is ${total - part} more.`;
+  total - part === 1
+    ? `${total} comes right after ${part}. That is 1 more.`
+    : `Count up from ${part} to ${total}: ${range(part + 1, total).join(', ')}. That is ${total - part} more.`;
 
 function takingOnes(total, ones) {
   const toTen = onesOf(total);
   if (!toTen) return [`Take the ${ones} from one ten: ${minus(10, ones)}.`, minus(total, ones)];
   if (ones <= toTen) return [`Subtract the ones: ${minus(toTen, ones)}.`, minus(total, ones)];
   return [
-    `Split ${ones} into ${toTen} and ${ones - toTen}. First, ${minus(total, toTen)}.`,
-    `Then ${minus(total - toTen, ones - toTen)}.`,
+    `Take ${toTen} of the ${ones} to get to ${total - toTen}: ${minus(total, toTen)}.`,
+    `Take the other ${ones - toTen}: ${minus(total - toTen, ones - toTen)}.`,
   ];
 }
 
@@ -119,7 +122,10 @@ export function subtracting(total, part) {
 /** Puts the reason for an operation before its working, and the slips that it invites first. */
 export const because = (reason, { answer, steps, mistakes }, likeliest = {}) => ({
   answer,
-  steps: [reason, ...steps.slice(0, 2), steps.slice(2).join(' So ')],
+  steps: [
+    reason,
+    ...(steps.length < 4 ? steps : [steps[0], steps[1], `${steps[2]} That makes ${answer}.`]),
+  ],
   mistakes: { ...likeliest, ...mistakes },
 });
 
