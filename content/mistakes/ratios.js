@@ -19,8 +19,9 @@ export default {
       'Lay out 2 forks and 3 spoons. Ask for forks to spoons, then forks to all the pieces.',
   },
   comparesTotalsOnly: {
-    title: 'Compares prices without the amounts',
-    explanation: 'Your child picks the lowest price or the biggest pack as the best buy.',
+    title: 'Compares one amount and ignores the other',
+    explanation:
+      'Your child takes the lowest price for the best buy, or the most juice for the strongest drink.',
     tryAtHome:
       'At the store, work out what one item costs in two sizes of pack, then check the shelf label.',
   },

@@ -4,6 +4,12 @@ import { evaluate, numbersIn, onFigure, onPrompt } from './reading.js';
 /** The first number in a label such as "$1,200", or nothing for "?" and a blank. */
 export const amountOf = (label) => numbersIn(String(label ?? ''))[0];
 
+/** The table row for a word of the prompt: "kites" finds the row named "Kite". */
+export const rowNamed = ({ rows }, word) =>
+  rows.find(([name]) => word.startsWith(name.toLowerCase()));
+
+export const priceOf = (figure, goods) => amountOf(rowNamed(figure, goods)[1]);
+
 export const addAll = (values) => values.reduce((total, value) => total.add(value));
 
 /** In `formula`, a, b, c and so on are the prompt's numbers in the order they are read. */

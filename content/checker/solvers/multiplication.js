@@ -1,12 +1,14 @@
-import { addAll, amountOf, byFormula, tapeByScale } from './formulas.js';
+import factors from './factors.js';
+import { addAll, amountOf, byFormula, priceOf, tapeByScale } from './formulas.js';
+import patterns from './patterns.js';
 import { evaluate, findUnknown, onFigure, onPrompt } from './reading.js';
 
 const countersIn = ({ groups }) => groups.reduce((total, { count }) => total + count, 0);
 
-const priceOf = (figure, goods) =>
-  amountOf(figure.rows.find(([name]) => goods.startsWith(name.toLowerCase()))[1]);
-
 const pictures = [
+  onFigure('tape', /times as long/, ({ figure: { rows } }) =>
+    amountOf(rows[1].parts[0].label).div(amountOf(rows[0].parts[0].label)),
+  ),
   onFigure(
     'counters',
     /as many groups of (\d+)/,
@@ -22,12 +24,12 @@ const pictures = [
   ),
   onFigure(
     'array',
-    /more rows like these|in this array/,
+    /more rows like these|in this array|Which sum/,
     ({ figure, numbers: [more = 0] }) => (figure.rows + Number(more)) * figure.columns,
   ),
   onFigure(
     'array',
-    /first row of an array|How many (more) rows/,
+    /first row of an array|rows like this one|How many (more) rows/,
     ({ figure, match, numbers: [total] }) =>
       total.div(figure.columns).sub(match[1] ? figure.rows : 0),
   ),
@@ -64,7 +66,7 @@ const writtenWork = [
   onFigure('longDivision', /./, ({ figure }) => evaluate(`${figure.dividend} ÷ ${figure.divisor}`)),
   onFigure('areaModel', /is missing/, missingBox),
   onPrompt(/^Estimate .* greatest place/, ({ numbers }) =>
-    numbers.reduce((product, factor) => product * Number(factor).toPrecision(1), 1),
+    numbers.slice(0, 2).reduce((product, factor) => product * Number(factor).toPrecision(1), 1),
   ),
   onPrompt(/best estimate of (.+)\?/, nearestTile),
   onPrompt(/same missing number\?\n(.+)/, ({ choices, match }) =>
@@ -74,6 +76,15 @@ const writtenWork = [
 ];
 
 const stories = [
+  byFormula(/times as many\..* together/, 'a + a × b'),
+  byFormula(/times as many as .* How many more/, 'a − a ÷ b'),
+  byFormula(/times as many as|times as much as what/, 'a ÷ b'),
+  byFormula(/times as (many\.|much as)/, 'a × b'),
+  byFormula(/away and share the rest/, '(a − b) ÷ 2'),
+  byFormula(/They share them equally/, 'a ÷ 2'),
+  byFormula(/finds \d+ pairs .* extra/, 'a + a + b'),
+  byFormula(/finds \d+ pairs/, 'a + a'),
+  onPrompt(/then repacks/, ({ numbers: [packs, size, bag] }) => packs.mul(size).div(bag).floor()),
   byFormula(/each\. \w+ (gives away|sends out)/, 'a × b − c'),
   byFormula(/one short row/, 'a × b + c'),
   byFormula(/legs each and/, 'a × b + c × d'),
@@ -90,4 +101,4 @@ const stories = [
   ),
 ];
 
-export default [...pictures, ...writtenWork, ...stories, tapeByScale];
+export default [...pictures, ...writtenWork, ...stories, ...factors, ...patterns, tapeByScale];

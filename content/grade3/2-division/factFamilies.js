@@ -37,6 +37,7 @@ function finishArray(random, difficulty) {
 }
 
 function relatedFact(random, difficulty) {
+  if (difficulty === 3) return null;
   const [divisor, quotient] = draw(random, difficulty);
   const total = divisor * quotient;
   return {

@@ -34,6 +34,7 @@ function subtractAgain(random, difficulty) {
 }
 
 function chooseOperation(random, difficulty) {
+  if (difficulty === 3) return null;
   const [size, pieces] = draw(random, difficulty);
   const total = size * pieces;
   const material = random.pick(['ribbon', 'rope', 'yarn', 'tape']);

@@ -1,3 +1,9 @@
+import divideInTwoSteps from './divideInTwoSteps.js';
+import lettersAndEstimates from './lettersAndEstimates.js';
+import multiplyFirst from './multiplyFirst.js';
+import numberPatterns from './numberPatterns.js';
+import tablePatterns from './tablePatterns.js';
+
 export default {
   key: 'g3-u8',
   grade: 3,
@@ -5,5 +11,5 @@ export default {
   chapter: 'Patterns and equations',
   title: 'Two-step problems and patterns',
   buildsOn: 'g2-u2',
-  lessons: {},
+  lessons: { multiplyFirst, divideInTwoSteps, lettersAndEstimates, numberPatterns, tablePatterns },
 };

@@ -1,3 +1,9 @@
+import areaModels from './areaModels.js';
+import columns from './columns.js';
+import roundNumbers from './roundNumbers.js';
+import timesAsMany from './timesAsMany.js';
+import twoDigitFactors from './twoDigitFactors.js';
+
 export default {
   key: 'g4-u2',
   grade: 4,
@@ -5,5 +11,5 @@ export default {
   chapter: 'Multiplication and division',
   title: 'Multi-digit multiplication',
   buildsOn: 'g3-u1',
-  lessons: {},
+  lessons: { timesAsMany, roundNumbers, areaModels, columns, twoDigitFactors },
 };

@@ -1,3 +1,8 @@
+import equivalentRatios from './equivalentRatios.js';
+import partsAndWholes from './partsAndWholes.js';
+import ratioLanguage from './ratioLanguage.js';
+import tablesAndGraphs from './tablesAndGraphs.js';
+
 export default {
   key: 'g6-u2',
   grade: 6,
@@ -5,5 +10,5 @@ export default {
   chapter: 'Ratios and proportions',
   title: 'Ratios',
   buildsOn: 'g5-u5',
-  lessons: {},
+  lessons: { ratioLanguage, equivalentRatios, tablesAndGraphs, partsAndWholes },
 };

@@ -1,3 +1,10 @@
+import convertUnits from './convertUnits.js';
+import findTheWhole from './findTheWhole.js';
+import percentMeaning from './percentMeaning.js';
+import percentOfAmount from './percentOfAmount.js';
+import proportions from './proportions.js';
+import unitRates from './unitRates.js';
+
 export default {
   key: 'g6-u3',
   grade: 6,
@@ -5,5 +12,5 @@ export default {
   chapter: 'Ratios and proportions',
   title: 'Rates, percents and proportions',
   buildsOn: 'g5-u4',
-  lessons: {},
+  lessons: { unitRates, proportions, convertUnits, percentMeaning, percentOfAmount, findTheWhole },
 };

@@ -1,3 +1,10 @@
+import equations from './equations.js';
+import equivalentExpressions from './equivalentExpressions.js';
+import exponents from './exponents.js';
+import inequalities from './inequalities.js';
+import letters from './letters.js';
+import twoVariables from './twoVariables.js';
+
 export default {
   key: 'g6-u6',
   grade: 6,
@@ -5,5 +12,5 @@ export default {
   chapter: 'Patterns and equations',
   title: 'Expressions and equations',
   buildsOn: 'g5-u7',
-  lessons: {},
+  lessons: { exponents, letters, equivalentExpressions, equations, inequalities, twoVariables },
 };

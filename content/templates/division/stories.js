@@ -71,9 +71,10 @@ export const spendStory = (draw) => (random, difficulty) => {
   const [price, amount] = draw(random, difficulty);
   const [otherPrice] = draw(random, difficulty);
   if (price === otherPrice) return null;
-  const { buyer, goods, figure } = priceList(random, [price, otherPrice]);
+
   const extra = difficulty === 3 ? otherPrice : 0;
   const spent = price * amount + extra;
+  const { buyer, goods, figure } = priceList(random, [price, otherPrice], spent);
   const wanted = plural(goods[0]);
   return {
     story: true,

@@ -66,12 +66,15 @@ const GOODS = [
 ];
 
 /** A price list in a shuffled order. `goods` are in the order of `prices`. */
-export function priceList(random, prices) {
+export function priceList(random, prices, spent = 0) {
   const { names } = GOODS.find(({ dearest }) => Math.max(...prices) <= dearest);
   const chosen = random.sample(names, prices.length);
   const rows = chosen.map((name, index) => [name, `$${num(prices[index])}`]);
   return {
-    buyer: Math.max(...prices) <= 15 ? random.person() : random.pick(['A camp', 'A club']),
+    buyer:
+      Math.max(...prices) <= 15 && spent <= 100
+        ? random.person()
+        : random.pick(['A camp', 'A club']),
     goods: chosen.map((name) => name.toLowerCase()),
     figure: { type: 'table', header: ['Item', 'Price'], rows: random.shuffle(rows) },
   };
