@@ -1,1 +1,4 @@
-export default [];
+import largeNumbers from './largeNumbers.js';
+import signedNumbers from './signedNumbers.js';
+
+export default [...largeNumbers, ...signedNumbers];

@@ -1,3 +1,8 @@
+import compareLengths from './compareLengths.js';
+import halfHours from './halfHours.js';
+import hours from './hours.js';
+import measureWithBlocks from './measureWithBlocks.js';
+
 export default {
   key: 'g1-u6',
   grade: 1,
@@ -5,5 +10,5 @@ export default {
   chapter: 'Measurement',
   title: 'Length and time',
   buildsOn: null,
-  lessons: {},
+  lessons: { compareLengths, measureWithBlocks, hours, halfHours },
 };

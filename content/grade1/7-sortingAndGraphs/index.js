@@ -1,3 +1,8 @@
+import barGraphs from './barGraphs.js';
+import pictureGraphs from './pictureGraphs.js';
+import sortAndCount from './sortAndCount.js';
+import tallyCharts from './tallyCharts.js';
+
 export default {
   key: 'g1-u7',
   grade: 1,
@@ -5,5 +10,5 @@ export default {
   chapter: 'Data',
   title: 'Sorting and graphs',
   buildsOn: null,
-  lessons: {},
+  lessons: { sortAndCount, tallyCharts, pictureGraphs, barGraphs },
 };

@@ -1,3 +1,10 @@
+import fiveMinutes from './fiveMinutes.js';
+import lengthStories from './lengthStories.js';
+import money from './money.js';
+import numberLines from './numberLines.js';
+import rulers from './rulers.js';
+import unitsAndEstimates from './unitsAndEstimates.js';
+
 export default {
   key: 'g2-u6',
   grade: 2,
@@ -5,5 +12,5 @@ export default {
   chapter: 'Measurement',
   title: 'Length, time and money',
   buildsOn: 'g1-u6',
-  lessons: {},
+  lessons: { rulers, unitsAndEstimates, lengthStories, numberLines, fiveMinutes, money },
 };

@@ -1,3 +1,8 @@
+import linePlots from './linePlots.js';
+import quarterInches from './quarterInches.js';
+import scaledBarGraphs from './scaledBarGraphs.js';
+import scaledPictureGraphs from './scaledPictureGraphs.js';
+
 export default {
   key: 'g3-u7',
   grade: 3,
@@ -5,5 +10,5 @@ export default {
   chapter: 'Data',
   title: 'Scaled graphs',
   buildsOn: 'g2-u7',
-  lessons: {},
+  lessons: { scaledPictureGraphs, scaledBarGraphs, quarterInches, linePlots },
 };

@@ -1,3 +1,9 @@
+import areaAndPerimeter from './areaAndPerimeter.js';
+import customaryUnits from './customaryUnits.js';
+import fractionLinePlots from './fractionLinePlots.js';
+import measurementStories from './measurementStories.js';
+import metricUnits from './metricUnits.js';
+
 export default {
   key: 'g4-u7',
   grade: 4,
@@ -5,5 +11,5 @@ export default {
   chapter: 'Measurement',
   title: 'Units, area and line plots',
   buildsOn: 'g3-u5',
-  lessons: {},
+  lessons: { metricUnits, customaryUnits, measurementStories, areaAndPerimeter, fractionLinePlots },
 };
