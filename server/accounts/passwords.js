@@ -1,18 +1,22 @@
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
+import pLimit from 'p-limit';
 import { invalidFields } from '../http/errors.js';
 
 // Argon2id is the library's default. The cost is 19 MiB and two passes.
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
+// A rush of sign-ins must leave memory, and Node's threads, for children's practice.
+const inTurn = pLimit(2);
+
 // Keyboards differ in how they spell "é".
 const normalize = (secret) => secret.normalize('NFKC');
 
-export const hashSecret = (secret) => hash(normalize(secret), COST);
+export const hashSecret = (secret) => inTurn(hash, normalize(secret), COST);
 
 /** With no stored hash it takes as long to say no, so that timing gives no account away. */
 export async function matchesSecret(storedHash, secret) {
-  if (storedHash) return verify(storedHash, normalize(secret));
+  if (storedHash) return inTurn(verify, storedHash, normalize(secret));
   await hashSecret(secret);
   return false;
 }

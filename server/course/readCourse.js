@@ -18,9 +18,13 @@ export async function readCourse(database, transaction) {
   const { revision } = await CourseState.findOne({ transaction });
   const units = await read(Unit, UNIT_FIELDS, ['grade', 'order', 'key']);
   const lessons = await read(Lesson, ['unitId', ...LESSON_FIELDS], ['order', 'key']);
-  const problems = await read(Problem, ['lessonId', ...PROBLEM_FIELDS], ['position'], {
-    retiredAt: null,
-  });
-  const wholeLessons = nest(lessons, 'problems', problems, 'lessonId');
-  return { revision, units: nest(units, 'lessons', wholeLessons, 'unitId') };
+  const course = nest(units, 'lessons', lessons, 'unitId');
+
+  // A unit at a time, so that a server which is reading it again goes on answering in between.
+  for (const unit of course) {
+    const where = { lessonId: unit.lessons.map(({ id }) => id), retiredAt: null };
+    const problems = await read(Problem, ['lessonId', ...PROBLEM_FIELDS], ['position'], where);
+    unit.lessons = nest(unit.lessons, 'problems', problems, 'lessonId');
+  }
+  return { revision, units: course };
 }

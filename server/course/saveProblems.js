@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { pick, PROBLEM_FIELDS } from './fields.js';
 
 const BATCH = 500;
 
@@ -43,18 +42,10 @@ export async function saveProblems(database, lessons, { origin, transaction, onP
     transaction,
   );
   for (let start = 0; start < fresh.length; start += BATCH) {
-    const rows = fresh.slice(start, start + BATCH).map((problem) => ({
-      ...pick(problem, [...PROBLEM_FIELDS, 'position', 'hash']),
-      id: randomUUID(),
-      lesson_id: problem.lessonId,
-      choice_figures: problem.choiceFigures,
-      origin,
-    }));
-    await database.query(
-      'INSERT INTO problems SELECT * FROM jsonb_populate_recordset(NULL::problems, $rows)',
-      { rows: JSON.stringify(rows) },
-      transaction,
-    );
+    const rows = fresh
+      .slice(start, start + BATCH)
+      .map((problem) => ({ ...problem, id: randomUUID(), origin }));
+    await database.insertMany(Problem, rows, transaction);
     onProgress?.(start + rows.length, fresh.length);
   }
 

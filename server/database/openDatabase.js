@@ -22,6 +22,24 @@ export function openDatabase({ databaseUrl, poolSize = 1 }) {
     },
   });
 
+  /** Runs SQL with `$name` parameters from `bind`, and gives its rows. */
+  const query = (sql, bind, transaction) =>
+    sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT });
+
+  /** Several times cheaper than `bulkCreate`, but fills in no default: not even an id. */
+  function insertMany(Model, records, transaction) {
+    const columns = Object.entries(Model.getAttributes());
+    const toRow = (record) =>
+      Object.fromEntries(columns.map(([name, { field }]) => [field, record[name]]));
+    const table = Model.getTableName();
+    const names = columns.map(([, { field }]) => `"${field}"`).join();
+    return query(
+      `INSERT INTO ${table} (${names}) SELECT ${names} FROM json_populate_recordset(NULL::${table}, $rows)`,
+      { rows: JSON.stringify(records.map(toRow)) },
+      transaction,
+    );
+  }
+
   return {
     sequelize,
     models: defineModels(sequelize),
@@ -29,9 +47,8 @@ export function openDatabase({ databaseUrl, poolSize = 1 }) {
     /** A transaction whose reads all see one moment. */
     snapshot: (work) =>
       sequelize.transaction({ isolationLevel: Transaction.ISOLATION_LEVELS.REPEATABLE_READ }, work),
-    /** Runs SQL with `$name` parameters from `bind`, and gives its rows. */
-    query: (sql, bind, transaction) =>
-      sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT }),
+    query,
+    insertMany,
     close: () => sequelize.close(),
   };
 }

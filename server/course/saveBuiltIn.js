@@ -1,16 +1,16 @@
-import { workerData } from 'node:worker_threads';
-import { buildCourse } from '@tenleaf/content';
+// Run by builtIn.js, as a process of its own.
+import { buildCourse, courseFingerprint } from '@tenleaf/content';
 import { openDatabase } from '../database/openDatabase.js';
 import { saveCourse, withCourseLock } from './saveCourse.js';
 
-const { databaseUrl, fingerprint } = workerData;
+const builtInFingerprint = courseFingerprint();
 const { units } = await buildCourse();
-const database = openDatabase({ databaseUrl });
+const database = openDatabase({ databaseUrl: process.env.DATABASE_URL });
 
 try {
   await withCourseLock(database, async (transaction, state) => {
     await saveCourse(database, units, { origin: 'builtIn', transaction });
-    await state.update({ builtInFingerprint: fingerprint }, { transaction });
+    await state.update({ builtInFingerprint }, { transaction });
   });
 } finally {
   await database.close();
