@@ -1,3 +1,8 @@
+import buildShapes from './buildShapes.js';
+import halvesAndFourths from './halvesAndFourths.js';
+import nameShapes from './nameShapes.js';
+import sidesAndCorners from './sidesAndCorners.js';
+
 export default {
   key: 'g1-u8',
   grade: 1,
@@ -5,5 +10,5 @@ export default {
   chapter: 'Geometry',
   title: 'Shapes, halves and quarters',
   buildsOn: null,
-  lessons: {},
+  lessons: { sidesAndCorners, nameShapes, buildShapes, halvesAndFourths },
 };

@@ -1,3 +1,9 @@
+import facesEdgesAndCorners from './facesEdgesAndCorners.js';
+import findPolygons from './findPolygons.js';
+import halvesThirdsAndFourths from './halvesThirdsAndFourths.js';
+import rowsAndColumns from './rowsAndColumns.js';
+import sidesAndAngles from './sidesAndAngles.js';
+
 export default {
   key: 'g2-u8',
   grade: 2,
@@ -5,5 +11,11 @@ export default {
   chapter: 'Geometry',
   title: 'Shapes and equal shares',
   buildsOn: 'g1-u8',
-  lessons: {},
+  lessons: {
+    sidesAndAngles,
+    findPolygons,
+    facesEdgesAndCorners,
+    rowsAndColumns,
+    halvesThirdsAndFourths,
+  },
 };

@@ -1,3 +1,10 @@
+import addAngles from './addAngles.js';
+import anglesAndTurns from './anglesAndTurns.js';
+import linesAndRays from './linesAndRays.js';
+import sortShapes from './sortShapes.js';
+import symmetry from './symmetry.js';
+import useAProtractor from './useAProtractor.js';
+
 export default {
   key: 'g4-u8',
   grade: 4,
@@ -5,5 +12,5 @@ export default {
   chapter: 'Geometry',
   title: 'Angles, lines and symmetry',
   buildsOn: 'g3-u6',
-  lessons: {},
+  lessons: { linesAndRays, anglesAndTurns, useAProtractor, addAngles, sortShapes, symmetry },
 };

@@ -1,3 +1,10 @@
+import cutShapesApart from './cutShapesApart.js';
+import nets from './nets.js';
+import polygonsOnThePlane from './polygonsOnThePlane.js';
+import surfaceArea from './surfaceArea.js';
+import trianglesAndParallelograms from './trianglesAndParallelograms.js';
+import volumeWithFractions from './volumeWithFractions.js';
+
 export default {
   key: 'g6-u7',
   grade: 6,
@@ -5,5 +12,12 @@ export default {
   chapter: 'Geometry',
   title: 'Area, surface area and volume',
   buildsOn: 'g5-u6',
-  lessons: {},
+  lessons: {
+    trianglesAndParallelograms,
+    cutShapesApart,
+    polygonsOnThePlane,
+    volumeWithFractions,
+    nets,
+    surfaceArea,
+  },
 };

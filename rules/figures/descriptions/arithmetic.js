@@ -7,7 +7,7 @@ export function numberLine({ labels, points = [], jumps = [], ray, ...scale }) {
   const describeJump = ({ from, to, label }, index) => {
     const steps = stepCount({ ...scale, min: from, max: to });
     const spaces = Number.isInteger(steps) ? ` of ${counted(Math.abs(steps), 'space')}` : '';
-    const jump = `a jump ${steps > 0 ? 'right' : 'left'}${label ? ` labelled ${label}` : spaces}`;
+    const jump = `a jump ${steps > 0 ? 'right' : 'left'}${label ? ` labeled ${label}` : spaces}`;
     return jumps[index - 1]?.to === from ? `then ${jump}` : `${jump} starts ${place(from)}`;
   };
   return [
@@ -60,7 +60,7 @@ function describeTapeRow({ name, parts, total }) {
   const recolored = parts.filter((part) => !part.empty && part.color !== parts[0].color).length;
   return [
     named(name, `a bar of ${counted(parts.length, isEven ? 'equal part' : 'part')}`),
-    labels.some((label) => label != null) && `it is labelled ${inOrder(labels)}`,
+    labels.some((label) => label != null) && `it is labeled ${inOrder(labels)}`,
     empty && `${empty} not filled in`,
     recolored && `${recolored} in another color`,
     total != null && `the whole bar is ${total}`,

@@ -1,26 +1,32 @@
 import { counted, listed, named } from './words.js';
 
-const lengthOf = ({ from, to }) => Math.hypot(to[0] - from[0], to[1] - from[1]);
-
-function direction({ from, to }) {
-  const [across, up] = [to[0] - from[0], to[1] - from[1]];
-  if (Math.abs(up) < 0.01) return 'straight across';
-  if (Math.abs(across) < 0.01) return 'straight up';
-  return `slanting up to the ${across * up > 0 ? 'right' : 'left'}`;
+/** The way from one point to another, such as "right and up". On a grid it counts the squares. */
+function way(from, to, isOnGrid) {
+  const moves = [
+    ['left', 'right'],
+    ['down', 'up'],
+  ].map((words, axis) => {
+    const change = to[axis] - from[axis];
+    const squares = isOnGrid && Number.isInteger(change) ? `${Math.abs(change)} ` : '';
+    return Math.abs(change) > 0.01 && squares + words[Number(change > 0)];
+  });
+  return listed(moves);
 }
 
+// The sides are traced and not counted, since their number is often what is asked.
 function describePolygon(polygon, isOnGrid) {
   const { points, label, fill, sides = [], corners = [], rightAngles = [], ticks = [] } = polygon;
-  const lengths = points.map((from, index) =>
-    lengthOf({ from, to: points[(index + 1) % points.length] }),
-  );
-  const sideLabels = points.map((_, index) => sides[index] ?? 'blank');
+  const traced = points.map((from, index) => {
+    const heading = way(from, points[(index + 1) % points.length], isOnGrid);
+    return sides[index] == null ? heading : `${heading} for ${sides[index]}`;
+  });
   const matching = (count) => ticks.filter((each) => each === count).length;
   return [
-    named(label, `a ${fill === 'solid' ? 'filled-in ' : ''}shape with ${points.length} sides`),
-    listed(sides) && `going around, they are labelled ${sideLabels.join(', ')}`,
-    isOnGrid && lengths.every(Number.isInteger) && `they run along ${listed(lengths)} squares`,
-    listed(corners) && `its corners are labelled ${listed(corners)}`,
+    named(
+      label,
+      `a ${fill === 'solid' ? 'filled-in ' : ''}shape whose sides run ${traced.join(', then ')}`,
+    ),
+    listed(corners) && `its corners are labeled ${listed(corners)}`,
     rightAngles.length > 0 && `it has ${counted(rightAngles.length, 'square corner mark')}`,
     [1, 2, 3].filter(matching).map((count) => `${matching(count)} sides have matching marks`),
   ];
@@ -36,8 +42,8 @@ const ENDS = { segment: '', ray: ' with an arrow at one end', line: ' with arrow
 function describeLine(line) {
   const { kind = 'segment', dashed, label, rightAngle } = line;
   return [
-    `a ${dashed ? 'dashed ' : ''}path ${direction(line)}${ENDS[kind]}`,
-    label != null && `it is labelled ${label}`,
+    `a ${dashed ? 'dashed ' : ''}path that runs ${way(line.from, line.to)}${ENDS[kind]}`,
+    label != null && `it is labeled ${label}`,
     rightAngle && 'it ends at a square corner',
   ];
 }

@@ -26,7 +26,7 @@ export function angles({ rays, names = [], arcs = [], protractor }) {
     arcs.map(({ from, to, label }) =>
       label == null
         ? rays.length > 2 && `a marked angle ${opening((to - from + 360) % 360)}`
-        : `an angle is labelled ${label}`,
+        : `an angle is labeled ${label}`,
     ),
   ];
 }
