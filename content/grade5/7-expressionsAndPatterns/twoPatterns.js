@@ -67,7 +67,7 @@ function patternGraph(random, difficulty) {
     figure: {
       type: 'coordinatePlane',
       x: [0, 8],
-      y: [0, 2 * up + 1],
+      y: [0, 8],
       points: range(0, 2).map((jump) => ({ at: [jump * across, jump * up] })),
     },
     answer: up * jumps,

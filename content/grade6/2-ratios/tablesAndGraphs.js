@@ -46,8 +46,11 @@ function batchStory(random, difficulty) {
   };
 }
 
+const GRAPH_HEIGHT = 8;
+
 function ratioGraph(random, difficulty) {
   const ratio = simpleRatio(random, 5);
+  if (2 * ratio[1] > GRAPH_HEIGHT) return null;
   const to = random.int(...level(difficulty, [3, 4], [5, 8], [9, 15]));
   const { given, solution } = scaleRatio(ratio, 1, to);
   return {
@@ -56,7 +59,7 @@ function ratioGraph(random, difficulty) {
     figure: {
       type: 'coordinatePlane',
       x: [0, 11],
-      y: [0, 2 * ratio[1] + 1],
+      y: [0, GRAPH_HEIGHT],
       points: range(1, 2).map((times) => ({ at: ratio.map((term) => term * times) })),
     },
     steps: [`The first point is (${ratio.join(', ')}).`, ...solution.steps],

@@ -152,7 +152,7 @@ function ruleFromTable(random, difficulty) {
 
 function extendGraph(random, difficulty) {
   const rate = random.int(difficulty === 1 ? 2 : 1, 3);
-  const start = difficulty === 1 ? 0 : random.int(1, 3);
+  const start = difficulty === 1 ? 0 : random.int(1, 5 - rate);
   const x = random.int(...level(difficulty, [4, 7], [5, 8], [10, 20]));
   const yAt = (input) => rate * input + start;
   return {
@@ -160,7 +160,7 @@ function extendGraph(random, difficulty) {
     figure: {
       type: 'coordinatePlane',
       x: [0, 8],
-      y: [0, Math.max(6, yAt(2) + 1)],
+      y: [0, 8],
       points: range(0, 2).map((input) => ({ at: [input, yAt(input)] })),
       join: 'path',
     },

@@ -20,7 +20,7 @@ const ROWS = [
   { place: 'A garden', item: 'plant', longest: 40 },
   { place: 'A hall', item: 'chair', longest: 50 },
   { place: 'A sheet', item: 'stamp', longest: 12 },
-  { place: 'A quilt', item: 'square', longest: 15 },
+  { place: 'A patio', item: 'tile', longest: 30 },
   { place: 'An orchard', item: 'tree', longest: 400 },
   { place: 'A wall', item: 'brick', longest: 999 },
   { place: 'A field', item: 'tulip', longest: 9999 },

@@ -46,7 +46,8 @@ export const rowsStory =
     return {
       story: true,
       prompt: `${place} has ${rows} rows of ${num(size)} ${items}.${lastRow} How many ${items} are there in all?`,
-      figure: difficulty === 1 && size <= 10 && { type: 'array', rows, columns: size },
+      figure: difficulty === 1 &&
+        size <= 10 && { type: 'array', rows, columns: size, icon: 'square' },
       answer: total + extra,
       steps: [
         `${rows} rows of ${num(size)} are ${rows} equal groups.`,

@@ -7,7 +7,7 @@ export const termsOf = (start, step, howMany) =>
   range(0, howMany - 1).map((jumps) => start + jumps * step);
 
 /** Positions from 4 to 20, which all end in "th". */
-export const nth = (position) => `${position}th`;
+const nth = (position) => `${position}th`;
 
 function reachTerm(start, step, position) {
   const jumps = position - 1;
@@ -43,12 +43,12 @@ export const growingPicture = (draw) => (random, difficulty) => {
   const groups = termsOf(start, step, 3).map((count, index) => ({
     count,
     icon,
-    color: 'mint',
+
     label: `Step ${index + 1}`,
   }));
   return {
     prompt: `The pattern keeps growing the same way. How many ${plural(icon)} are in step ${position}?`,
-    figure: { type: 'counters', groups },
+    figure: { type: 'counters', ringed: true, groups },
     ...reachTerm(start, step, position),
   };
 };
