@@ -1,3 +1,9 @@
+import addLike from './addLike.js';
+import mixedSumsAndDifferences from './mixedSumsAndDifferences.js';
+import pastOneWhole from './pastOneWhole.js';
+import subtractLike from './subtractLike.js';
+import wholeTimesFraction from './wholeTimesFraction.js';
+
 export default {
   key: 'g4-u5',
   grade: 4,
@@ -5,5 +11,5 @@ export default {
   chapter: 'Fractions',
   title: 'Adding and multiplying fractions',
   buildsOn: 'g3-u4',
-  lessons: {},
+  lessons: { addLike, subtractLike, pastOneWhole, mixedSumsAndDifferences, wholeTimesFraction },
 };

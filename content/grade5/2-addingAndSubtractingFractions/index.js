@@ -1,3 +1,10 @@
+import addMixed from './addMixed.js';
+import addUnlike from './addUnlike.js';
+import commonDenominators from './commonDenominators.js';
+import fractionProblems from './fractionProblems.js';
+import subtractMixed from './subtractMixed.js';
+import subtractUnlike from './subtractUnlike.js';
+
 export default {
   key: 'g5-u2',
   grade: 5,
@@ -5,5 +12,12 @@ export default {
   chapter: 'Fractions',
   title: 'Adding and subtracting fractions',
   buildsOn: 'g4-u4',
-  lessons: {},
+  lessons: {
+    commonDenominators,
+    addUnlike,
+    subtractUnlike,
+    addMixed,
+    subtractMixed,
+    fractionProblems,
+  },
 };
