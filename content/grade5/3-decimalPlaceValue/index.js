@@ -1,3 +1,9 @@
+import compareThousandths from './compareThousandths.js';
+import neighboringPlaces from './neighboringPlaces.js';
+import powersOfTen from './powersOfTen.js';
+import roundDecimals from './roundDecimals.js';
+import thousandths from './thousandths.js';
+
 export default {
   key: 'g5-u3',
   grade: 5,
@@ -5,5 +11,5 @@ export default {
   chapter: 'Decimals',
   title: 'Decimal place value',
   buildsOn: 'g4-u6',
-  lessons: {},
+  lessons: { thousandths, neighboringPlaces, powersOfTen, compareThousandths, roundDecimals },
 };

@@ -1,3 +1,10 @@
+import addDecimals from './addDecimals.js';
+import divideByDecimal from './divideByDecimal.js';
+import divideByWhole from './divideByWhole.js';
+import multiplyByWhole from './multiplyByWhole.js';
+import multiplyDecimals from './multiplyDecimals.js';
+import subtractDecimals from './subtractDecimals.js';
+
 export default {
   key: 'g5-u4',
   grade: 5,
@@ -5,5 +12,12 @@ export default {
   chapter: 'Decimals',
   title: 'Decimal arithmetic',
   buildsOn: 'g4-u6',
-  lessons: {},
+  lessons: {
+    addDecimals,
+    subtractDecimals,
+    multiplyByWhole,
+    multiplyDecimals,
+    divideByWhole,
+    divideByDecimal,
+  },
 };
