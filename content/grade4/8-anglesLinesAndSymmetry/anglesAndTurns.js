@@ -25,6 +25,7 @@ function countAngles(random, difficulty) {
   const angles = anglesOf(points);
   if (angles.some((angle) => angle !== 90 && Math.abs(angle - 90) < 14)) return null;
   const kind = angleKind(random.pick(angles));
+  if (difficulty === 3 && kind === 'right') return null;
   const amountOf = (wanted) => howMany(angles, (angle) => angleKind(angle) === wanted);
   return {
     prompt: `How many ${kind} angles are inside this shape?`,

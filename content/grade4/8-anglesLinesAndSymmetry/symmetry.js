@@ -195,7 +195,7 @@ function pickTheFold(random, difficulty) {
     .flat()
     .filter(([, [straight, slanted]]) => straight && !slanted);
   const tile = ([outline], degrees) => {
-    const turn = level(difficulty, 0, random.int(0, 3) * 90, random.int(0, 7) * 45);
+    const turn = random.int(0, 3) * level(difficulty, 90, 90, 45);
     const [from, to] = [-4.6, 4.6].map((reach) => toward(degrees + turn, reach));
     return {
       ...drawingOf({ points: turned(outline, turn) }),

@@ -40,9 +40,11 @@ function drawRay({ from, toward, closed }, { min, max }, xOf) {
   ];
 }
 
-export default function NumberLine({ figure, box }) {
+export default function NumberLine({ figure, box: room }) {
   const { points = [], jumps = [], ray } = figure;
   const labels = figure.labels?.map(lineLabel);
+  const isSparse = labels?.length <= 3 && points.length + jumps.length <= 3;
+  const box = { ...room, font: room.font + (isSparse ? 4 : 0) };
   const texts = [...(labels ?? []).map(({ text }) => text), ...points.map((point) => point.label)];
   const { spacing, numbers, xOf } = spreadScale(figure, box, texts);
   const isAsked = (index) =>
@@ -75,6 +77,6 @@ export default function NumberLine({ figure, box }) {
       ],
     })),
   ];
-  const isSparse = labels?.length <= 3 && requests.length <= 6;
-  return <Canvas marks={placeLabels(marks, requests, box.font + (isSparse ? 4 : 0))} box={box} />;
+
+  return <Canvas marks={placeLabels(marks, requests, box.font)} box={box} />;
 }

@@ -1,24 +1,27 @@
-import { colors, fontSizes } from '@/theme';
+import { sumOf } from '@tenleaf/rules/figures/reading';
+import { fontSizes } from '@/theme';
 import { label } from '../parts/label';
-import { circle, rectangle } from '../parts/marks';
+import { rectangle } from '../parts/marks';
 import { washed } from '../parts/paint';
 import { along } from '../parts/vectors';
 
-/** The width of a digit's cell, in ems. The font's digits differ in width, so cells line them up. */
-const CELL = 0.74;
+// Widths in ems. The font's digits differ in width, so each stands in a cell to line up.
+export const DIGIT_WIDTH = 0.72;
+const POINT_WIDTH = 0.24;
 
-export const digitCount = (number) => number.replace('.', '').length;
+export const numberWidth = (number) =>
+  sumOf([...number].map((character) => (character === '.' ? POINT_WIDTH : DIGIT_WIDTH)));
 
-export const decimalPlaces = (number) => number.split('.')[1]?.length ?? 0;
+/** The point and the digits after it. Empty for a whole number. */
+export const decimalPart = (number) => number.replace(/^[^.]*/, '');
 
-/** A number in cells that end at `right`. Its point sits between two cells, and `?` is a box. */
-export function digitRow(number, [right, y], { size, cell }, ink) {
-  let x = right - digitCount(number) * cell;
-  return [...number].map((character) => {
-    if (character === '.')
-      return circle([x, y + size * 0.28], size * 0.08, { fill: ink ?? colors.text });
-    x += cell;
-    const center = [x - cell / 2, y];
+/** A number in cells that end at `right`. A `?` in it is a box. */
+export function digitRow(number, [right, y], size, ink) {
+  return [...number].map((character, index) => {
+    const center = [
+      right - (numberWidth(number.slice(index)) - numberWidth(character) / 2) * size,
+      y,
+    ];
     if (character !== '?') return label(character, center, size, ink);
     const frame = [size * 0.68, size * 0.96];
     return [
@@ -27,9 +30,3 @@ export function digitRow(number, [right, y], { size, cell }, ink) {
     ];
   });
 }
-
-/** Cells are wider where a point has to fit between them. */
-export const digitMetrics = (numbers, size) => ({
-  size,
-  cell: size * (numbers.join('').includes('.') ? CELL + 0.1 : CELL),
-});

@@ -3,17 +3,23 @@ import { icon } from '../parts/icons';
 import { label } from '../parts/label';
 import { cellAt, fitted } from '../parts/layout';
 import { rectangle } from '../parts/marks';
-import { washed } from '../parts/paint';
+import { colorInTurn, washed } from '../parts/paint';
 import { along } from '../parts/vectors';
 
 const LONGEST_LINE = 10;
 
 export default function Icons({ figure: { items }, box }) {
   const columns = Math.ceil(items.length / Math.ceil(items.length / LONGEST_LINE));
+  const kinds = [...new Set(items.flatMap((item) => item.icon ?? []))];
   const marks = fitted(box, [10, 64], (cell) =>
     items.map((item, index) => {
       const center = cellAt(index, columns, cell);
-      if (item !== '?') return icon(item, center, cell * 0.38);
+      if (item !== '?')
+        return icon(
+          { ...item, color: item.color ?? colorInTurn(kinds.indexOf(item.icon)) },
+          center,
+          cell * 0.38,
+        );
       return [
         rectangle(
           along(center, [1, 1], -cell * 0.42),

@@ -65,5 +65,5 @@ export const wholesInRows = (wholes, box, draw) =>
     const drawn = wholes.map((whole) =>
       inStack([draw(whole, side), label(whole.label ?? '', ORIGIN, box.largeFont)], 6),
     );
-    return wrapped(drawn, box.width, clamp(side / 7, 6, 20), true);
+    return wrapped(drawn, box.width, clamp(side / 6, 6, 28), true);
   });

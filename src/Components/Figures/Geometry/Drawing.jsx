@@ -66,7 +66,7 @@ function drawShapes({ polygons, circles, lines, dots, paper }, grid) {
   return [
     paper && rectangle(...paper, GRID),
     shapes,
-    paper && lattice(...paper, grid, { ...pen(colors.mintEdge, 1.5), strokeOpacity: 0.55 }),
+    paper && lattice(...paper, grid, { ...pen(colors.mintEdge, 1.5), strokeOpacity: 0.8 }),
     polygons.map(polygonMarks),
     lines.map((each) => drawLine(each, [left + width / 2, top + height / 2])),
     dots.map(({ at }) => dot(at, 'text', 6)),

@@ -7,24 +7,30 @@ import { arcPoints, ORIGIN } from '../parts/vectors';
 import { boxFaces, boxPoints, GLASS_FACES } from './oblique';
 
 const [FRONT, TOP, SIDE] = GLASS_FACES;
-const FOOTPRINTS = { box: [1.6, 0.9], prism: [1.1, 1.5] };
-const HEIGHTS = { box: 0.75, prism: 0.8 };
+const FOOTPRINTS = { box: [1.6, 0.9], prism: [1.4, 1.4] };
+const HEIGHTS = { box: 0.75 };
 
 const rim = (y, radius, from, to) => arcPoints([0, y], radius, from, to, 0.3);
 
+/** The three edges that meet at the far bottom corner. */
+const hiddenEdges = (at, top) =>
+  [at(0, 0, 0), at(1, 1, 0), top].map((end) => line([at(0, 1, 0), end], DASHED));
+
+const block = ({ at }) => [boxFaces(at), hiddenEdges(at, at(0, 1, 1))];
+
 // Each solid stands on y = 0. `at` finds the points of the box around it.
 const SOLIDS = {
-  cube: ({ at }) => boxFaces(at),
-  box: ({ at }) => boxFaces(at),
+  cube: block,
+  box: block,
   pyramid: ({ at }) => [
     polygon([at(0, 0, 0), at(1, 0, 0), at(0.5, 0.5, 1)], FRONT),
     polygon([at(1, 0, 0), at(1, 1, 0), at(0.5, 0.5, 1)], SIDE),
-    [at(0, 0, 0), at(1, 1, 0), at(0.5, 0.5, 1)].map((end) => line([at(0, 1, 0), end], DASHED)),
+    hiddenEdges(at, at(0.5, 0.5, 1)),
   ],
   prism: ({ at }) => [
     polygon([at(0, 0, 0), at(1, 0, 0), at(0.5, 0, 1)], FRONT),
     polygon([at(1, 0, 0), at(1, 1, 0), at(0.5, 1, 1), at(0.5, 0, 1)], SIDE),
-    [at(0, 0, 0), at(1, 1, 0), at(0.5, 1, 1)].map((end) => line([at(0, 1, 0), end], DASHED)),
+    hiddenEdges(at, at(0.5, 1, 1)),
   ],
   cylinder: ({ radius, height }) => [
     polygon([...rim(0, radius, 180, 360), ...rim(-height, radius, 360, 180)], FRONT),

@@ -2,7 +2,7 @@ import { sumOf, upTo } from '@tenleaf/rules/figures/reading';
 import { colors } from '@/theme';
 import { line, squareCorner } from '../parts/marks';
 import { AXIS, CUT, pen, solid, washed } from '../parts/paint';
-import { spotsBeside } from '../parts/placeLabels';
+import { spotsAwayFrom, spotsBeside } from '../parts/placeLabels';
 import {
   along,
   between,
@@ -65,7 +65,10 @@ export function polygonLabels({ points, label: name, sides: lengths = [], corner
   const outward = sides.map((side) => leftOf(directionTo(...side)));
   const middle = points.reduce((sum, point) => along(sum, point, 1 / points.length), ORIGIN);
   return [
-    ...lengths.map((text, index) => ({ text, spots: spotsBeside(...sides[index]) })),
+    ...lengths.map((text, index) => ({
+      text,
+      spots: [...spotsBeside(...sides[index]), ...spotsAwayFrom(...sides[index])],
+    })),
     ...corners.map((text, index) => {
       const out = directionTo(ORIGIN, along(outward[index], outward.at(index - 1)));
       const inside = /[°?]/.test(text) ? [24, 32, 42, 54] : [];

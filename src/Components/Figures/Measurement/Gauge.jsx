@@ -31,6 +31,16 @@ const uprightScale = (ticks, height, font) =>
     labelBeside(text, [-16, -share * height], LEFT, font),
   ]);
 
+/** Carries the liquid's level across the ticks, which are close together on a small phone. */
+const levelLine = (y, ink) =>
+  line(
+    [
+      [-16, y],
+      [2, y],
+    ],
+    pen(ink, 2.5),
+  );
+
 function drawJug({ ticks, level, unit, font }, height) {
   const [width, brim] = [Math.max(70, height * 0.7), -height * 1.1];
   const glass = pen(colors.muted, 3);
@@ -39,6 +49,7 @@ function drawJug({ ticks, level, unit, font }, height) {
     line(arcPoints([width, -height * 0.6], height * 0.22, -90, 90, 1.4), pen(colors.muted, 5)),
     line([[-7, brim - 3], [0, brim + 4], ORIGIN, [width, 0], [width, brim]], glass),
     uprightScale(ticks, height, font),
+    levelLine(-level * height, colors.sky),
     labelBeside(unit, [width + 4, -font / 2], RIGHT, font),
   ];
 }
@@ -49,6 +60,7 @@ function drawThermometer({ ticks, level, unit, font }, height) {
     circle([9, 17], 11, { ...AXIS, ...solid() }),
     rectangle([2, -level * height], [14, level * height + 12], solid()),
     uprightScale(ticks, height, font),
+    levelLine(-level * height, colors.mint),
     labelBeside(unit, [22, -height], RIGHT, font),
   ];
 }

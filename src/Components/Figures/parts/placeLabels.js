@@ -32,8 +32,12 @@ function segmentsOf({ kind, points }) {
   return kind === 'line' ? segments.slice(1) : segments;
 }
 
-const mustStayVisible = ({ kind, radius }) =>
-  kind === 'text' || (kind === 'circle' && radius <= LARGEST_DOT);
+/** What a label must not cover: other text, and the middle of a dot. */
+function keptVisible(mark) {
+  if (mark.kind === 'text') return boundsOf(mark);
+  const isDot = mark.kind === 'circle' && mark.radius <= LARGEST_DOT;
+  return isDot ? boundsOf({ ...mark, reach: [mark.radius / 2, mark.radius * 0.8] }) : [];
+}
 
 /**
  * Adds labels to marks. Each request is `{ text, spots, ink }`, and takes the first of its spots that
@@ -43,7 +47,7 @@ const mustStayVisible = ({ kind, radius }) =>
 export function placeLabels(marks, requests, size) {
   const drawn = flatMarks(marks);
   const segments = drawn.flatMap(segmentsOf);
-  const taken = drawn.filter(mustStayVisible).map(boundsOf);
+  const taken = drawn.flatMap(keptVisible);
   const costOf = (bounds) =>
     segments.filter((segment) => passesThrough(segment, bounds)).length +
     taken.filter((other) => overlaps(other, bounds)).length * COST_OF_COVERING;
@@ -86,4 +90,4 @@ export function spotsAwayFrom(from, to) {
 }
 
 export const spotsAround = (point) =>
-  [90, 45, 135, 270, 315, 225, 0, 180].map(heading).map((way) => [along(point, way, 4), way]);
+  [90, 45, 135, 270, 315, 225, 0, 180].map(heading).map((way) => [along(point, way, 5), way]);
