@@ -3,7 +3,7 @@ import { sideTable } from '../multiplication/scenes.js';
 import { sumFact, timesFact } from '../multiplication/working.js';
 import { divideFact, howToDivide, quotientMistakes } from './working.js';
 
-const factorsOf = (number) => range(1, number).filter((factor) => number % factor === 0);
+export const factorsOf = (number) => range(1, number).filter((factor) => number % factor === 0);
 const smallerFactorsOf = (number) => factorsOf(number).filter((factor) => factor ** 2 <= number);
 const isPrime = (number) => factorsOf(number).length === 2;
 const pairsOf = (number) =>
