@@ -47,7 +47,8 @@ export function refuseFaults(file, courseFaults) {
 export async function readCourseFile(path) {
   const text = await readText(path);
   if (!text.trim()) throw new OperatorError('The file is empty.');
-  const file = /^\s*[{[]/.test(text) && !/\.csv$/i.test(path) ? readJson(text) : readCsv(text);
+  const isJson = /\.json$/i.test(path) || text.trimStart().startsWith('{');
+  const file = isJson ? readJson(text) : readCsv(text);
   refuseFaults(file, checkCourse(file.course));
   return file;
 }

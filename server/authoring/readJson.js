@@ -16,6 +16,6 @@ export function readJson(text) {
     return { course: JSON.parse(text, tidyText), faults: [], ignored: [], locate };
   } catch ({ message }) {
     const reason = message.replace(/at position (\d+).*/, (_, at) => lineAndColumn(text, at));
-    throw new OperatorError(`The file is not valid JSON: ${reason}`);
+    throw new OperatorError(`The file is not valid JSON: ${reason.replace(/\s+/g, ' ')}`);
   }
 }

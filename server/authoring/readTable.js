@@ -1,11 +1,14 @@
 import Papa from 'papaparse';
 import { OperatorError } from '../operatorError.js';
+import { countOf } from '../wording.js';
 import { columnForHeading, COLUMNS } from './columns.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS_ABOVE_HEADER = 50;
 const MAX_COLUMNS = 500;
 const MAX_PROBLEM_ROWS = 100_000;
+// A spreadsheet may save every empty row that it has.
+const MAX_SHEET_ROWS = 1_100_000;
 
 /** The row that names the most columns, and the delimiter with which it does. */
 function findHeader(text) {
@@ -39,7 +42,10 @@ export function readTable(fileText) {
   const header = findHeader(text);
   checkHeader(header);
 
-  const { data, errors } = Papa.parse(text, { delimiter: header.delimiter });
+  const { data, errors, meta } = Papa.parse(text, {
+    delimiter: header.delimiter,
+    preview: MAX_SHEET_ROWS,
+  });
   // Past a stray quote the rows run together, so nothing that follows can be trusted.
   if (errors.length) {
     throw new OperatorError(
@@ -53,9 +59,11 @@ export function readTable(fileText) {
     .slice(header.number)
     .filter(({ cells }) => cells.some(Boolean) && !isHeaderAgain(cells));
 
-  if (!rows.length) throw new OperatorError('There are no problems under the header.');
-  if (rows.length > MAX_PROBLEM_ROWS) {
-    throw new OperatorError(`There are over ${MAX_PROBLEM_ROWS} rows. Load a few units at a time.`);
+  if (meta.truncated || rows.length > MAX_PROBLEM_ROWS) {
+    throw new OperatorError(
+      `There are over ${countOf(MAX_PROBLEM_ROWS, 'row')}. Load a few units at a time.`,
+    );
   }
+  if (!rows.length) throw new OperatorError('There are no problems under the header.');
   return { header, rows };
 }
