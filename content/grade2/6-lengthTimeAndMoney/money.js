@@ -17,8 +17,6 @@ const drawCoins = (random, difficulty) =>
 const countUp = (values) =>
   `Start with what is worth the most, and count on: ${values.map((_, index) => sum(values.slice(0, index + 1))).join(', ')}.`;
 
-const withSwappedCoins = (pieces) => sum(pieces.map((piece) => SWAPPED[piece] ?? piece));
-
 function countTheCoins(random, difficulty) {
   const coins = drawCoins(random, difficulty);
   if (sum(coins) > 99) return null;
@@ -32,7 +30,6 @@ function countTheCoins(random, difficulty) {
     mistakes: {
       countsDollarAsCent: difficulty === 3 && sum(coins) + 1,
       countsCoinsNotValue: pieces.length,
-      swapsNickelAndDime: withSwappedCoins(pieces),
     },
   };
 }
@@ -62,7 +59,6 @@ function shopStory(random, difficulty) {
     mistakes: {
       stopsAfterOneStep: has,
       addsInsteadOfSubtracting: has + price,
-      swapsNickelAndDime: Math.abs(withSwappedCoins(pieces) - price),
     },
   };
 }
@@ -87,9 +83,7 @@ function coinsInWords(random, difficulty) {
     ],
     mistakes: {
       countsCoinsNotValue: sum(piles.map(({ size }) => size)),
-      swapsNickelAndDime: withSwappedCoins(
-        piles.flatMap(({ value, size }) => Array(size).fill(value)),
-      ),
+      swapsNickelAndDime: sum(piles.map(({ value, size }) => size * (SWAPPED[value] ?? value))),
     },
   };
 }

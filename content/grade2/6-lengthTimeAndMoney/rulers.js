@@ -3,7 +3,7 @@ import { measured, unitLabel } from '../../templates/measurement/amounts.js';
 
 const RULERS = [
   { unit: 'in', name: 'inch', length: 8 },
-  { unit: 'cm', name: 'cm', length: 14 },
+  { unit: 'cm', name: 'cm', length: 12 },
 ];
 
 /** Things of different lengths on one ruler. Those that are `shifted` do not start at 0. */

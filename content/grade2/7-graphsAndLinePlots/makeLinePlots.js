@@ -13,7 +13,7 @@ function measureAndPlot(random, difficulty) {
     figure: {
       type: 'ruler',
       unit: difficulty === 1 ? 'in' : 'cm',
-      length: difficulty === 1 ? 7 : 13,
+      length: difficulty === 1 ? 7 : 12,
       objects: [{ from, to, look }],
     },
     answer: length,

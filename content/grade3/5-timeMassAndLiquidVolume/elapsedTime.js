@@ -67,7 +67,7 @@ const howLongItLasts = onSpan((span, difficulty) => {
 });
 
 const howLongToWait = onSpan((span) => ({
-  prompt: `${span.event} starts at ${timeText(span.end)}. How many minutes from now is that?`,
+  prompt: `${span.event} starts at ${timeText(span.end)}. The clock shows the time now. How long is the wait?`,
   figure: clockAt(span.start),
   ...lengthWorking(span),
 }));

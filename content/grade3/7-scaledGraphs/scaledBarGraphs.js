@@ -11,7 +11,7 @@ const GRAPHS = {
   display: barGraph([
     [2, 10],
     [3, 4, 5],
-    [4, 10, 20],
+    [2, 4, 10],
   ]),
   size: 4,
 };

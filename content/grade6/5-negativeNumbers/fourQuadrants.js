@@ -17,8 +17,8 @@ function readACoordinate(random, difficulty) {
   if (point[axis] > 0 || quadrants.size < points.length) return null;
   return {
     ...MINUS_PAD,
-    prompt: `What is the ${AXES[axis]}-coordinate of point ${'ABC'[place]}?`,
-    figure: { ...planeWith(points), x: [-6 * step, 6 * step], y: [-5 * step, 5 * step], step },
+    prompt: `${step > 1 ? `Each square is ${step} units wide. ` : ''}What is the ${AXES[axis]}-coordinate of point ${'ABC'[place]}?`,
+    figure: { ...planeWith(points), x: [-6 * step, 6 * step], y: [-4 * step, 4 * step], step },
     answer: point[axis],
     steps: [
       `${routeTo(point)}, to ${pairText(point)}.`,

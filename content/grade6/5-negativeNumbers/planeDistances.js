@@ -5,7 +5,7 @@ import { distanceBetween, drawEnds, eitherSign, pairText, planeWith } from './si
 const onSegment = (ask) => (random, difficulty) => {
   const ends = drawEnds(
     random,
-    level(difficulty, [1, 3], [1, 5], [4, 19]),
+    level(difficulty, [1, 3], [1, 4], [4, 19]),
     difficulty === 1 || random.chance(0.65),
   );
   if (!ends || (difficulty === 3 && ends[1] - ends[0] < 7)) return null;

@@ -54,7 +54,7 @@ export function drawPoint(random, [across, up] = [5, 4]) {
 export const planeWith = (points, join) => ({
   type: 'coordinatePlane',
   x: [-6, 6],
-  y: [-5, 5],
+  y: [-4, 4],
   points: points.map((at, index) => ({ at, label: 'ABCD'[index] })),
   join,
 });

@@ -148,11 +148,11 @@ export const twoAgainstOne = onGraph(({ rows: [first, second, third] }, random, 
   const both = first.value + second.value;
   if (difficulty === 1 || both <= third.value) return null;
   return {
-    prompt: `Put ${nameOf(first)} and ${nameOf(second)} together. How many more is that than ${nameOf(third)}?`,
+    prompt: `Add the numbers for ${nameOf(first)} and ${nameOf(second)}. How many more is that than for ${nameOf(third)}?`,
     uses: [first, second, third],
     work: ([one, other, rival]) => one + other - rival,
     steps: [
-      `Put the first two together: ${addingUp([first, second])}.`,
+      `Add the first two: ${addingUp([first, second])}.`,
       `Then compare: ${both} − ${third.value} = ${both - third.value}.`,
     ],
     mistakes: { stopsAfterOneStep: both, addsInsteadOfSubtracting: both + third.value },

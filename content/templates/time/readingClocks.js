@@ -101,7 +101,7 @@ export const minutesToTheHour = onClock((time, random) => {
   ]);
   return {
     story: true,
-    prompt: `${event} at ${timeText(time - minute + HOUR)}. How many minutes from now is that?`,
+    prompt: `${event} at ${timeText(time - minute + HOUR)}. The clock shows the time now. How long is the wait?`,
     figure: clockAt(time),
     answer: HOUR - minute,
     unit: 'minutes',

@@ -46,7 +46,7 @@ export default [
   ),
   onFigure(
     'clock',
-    /hours until|minutes from now/,
+    /hours until|is the wait/,
     ({ figure, prompt, unit }) =>
       minutesBetween([shownOn(figure), ...timesIn(prompt)]) / (unit === 'hours' ? 60 : 1),
   ),
