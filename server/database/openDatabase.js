@@ -1,4 +1,5 @@
 import { userInfo } from 'node:os';
+import pg from 'pg';
 import { QueryTypes, Sequelize, Transaction } from 'sequelize';
 import { defineModels } from '../models/index.js';
 
@@ -10,6 +11,7 @@ const userFor = ({ username, searchParams }) =>
 export function openDatabase({ databaseUrl, poolSize = 1 }) {
   const sequelize = new Sequelize(databaseUrl, {
     username: userFor(new URL(databaseUrl)),
+    dialectModule: pg,
     logging: false,
     define: { underscored: true, timestamps: false },
     pool: { max: poolSize, acquire: 15_000, idle: 60_000 },

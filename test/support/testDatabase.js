@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
-import { courseFingerprint } from '@tenleaf/content';
+import { courseFingerprint } from '../../content/index.js';
 import { urlOfDatabase, withPostgres } from '../../dev/server/localPostgres.js';
 import { prepareDatabase } from '../../server/database/prepareDatabase.js';
 import { digest } from '../../server/digest.js';
