@@ -1,0 +1,2 @@
+export { parseMathText } from './parseMathText.js';
+export { toSpeech } from './toSpeech.js';
