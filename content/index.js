@@ -6,8 +6,11 @@ import { listUnits } from './registry.js';
 
 export { checkCourse, checkProblem } from './checker/structure.js';
 
-const ROOT = fileURLToPath(new URL('./', import.meta.url));
-const SOURCE_FILE = /^(grade\d|templates|kit)\b.*(?<!\.test)\.js$/;
+// The generators also lean on the shared rules for marking, figures and speech.
+const SOURCES = [
+  { folder: './', files: /^(?:package\.json|(?:grade\d|templates|kit)\b.*(?<!\.test)\.js)$/ },
+  { folder: '../rules/', files: /^(?:answers|figures|text)\b.*(?<!\.test)\.js$/ },
+];
 
 function stop(key, cause) {
   throw new Error(`Unit ${key} could not be built: ${cause.message}`, { cause });
@@ -35,7 +38,10 @@ export async function buildCourse({ only = [''], onBrokenUnit = stop } = {}) {
 /** A hash of the files that the course is generated from. It runs none of them. */
 export function courseFingerprint() {
   const hash = createHash('sha256');
-  const paths = readdirSync(ROOT, { recursive: true }).filter((path) => SOURCE_FILE.test(path));
-  for (const path of paths.sort()) hash.update(path).update(readFileSync(join(ROOT, path)));
+  for (const { folder, files } of SOURCES) {
+    const root = fileURLToPath(new URL(folder, import.meta.url));
+    const paths = readdirSync(root, { recursive: true }).filter((path) => files.test(path));
+    for (const path of paths.sort()) hash.update(path).update(readFileSync(join(root, path)));
+  }
   return hash.digest('hex');
 }

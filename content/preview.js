@@ -41,9 +41,10 @@ function printMeasures(name, units) {
   const parts = Object.entries({ ...shares, secondWay }).map(
     ([quality, share]) => `${quality} ${percent(share)}`,
   );
-  console.log(
-    `${name}: ${totals.lessons} lessons, ${totals.problems} problems, ${parts.join(', ')}`,
+  const sizes = ['lessons', 'problems', 'namedMistakes'].map(
+    (total) => `${totals[total]} ${total}`,
   );
+  console.log(`${name}: ${[...sizes, ...parts].join(', ')}`);
 }
 
 /** One line for each sort of fault in each kind, since a template repeats its faults. */

@@ -33,9 +33,20 @@ function* winningHabits(problems) {
   }
 }
 
+/** The same answer, typed or tapped, to more than three problems in four. */
+function* standingAnswers(problems) {
+  for (const [answer, { length }] of groupBy(problems, (problem) => problem.answer)) {
+    if (problems.length >= MIN_SAMPLE && length > problems.length * 0.75) {
+      yield `"${answer}" is right ${length} times in ${problems.length}`;
+    }
+  }
+}
+
 /** Where a child could score by habit: over all these problems, or within one kind. */
 export function* guessingFaults(problems) {
-  for (const [name, group] of [['tiles', problems], ...groupBy(problems, ({ kind }) => kind)]) {
-    for (const habit of winningHabits(group)) yield ['choices', `${name} can be guessed: ${habit}`];
+  for (const [name, group] of [['all kinds', problems], ...groupBy(problems, ({ kind }) => kind)]) {
+    for (const habit of [...winningHabits(group), ...standingAnswers(group)]) {
+      yield ['answer', `in ${name} can be guessed: ${habit}`];
+    }
   }
 }

@@ -13,7 +13,7 @@ export function groupBy(items, nameOf) {
   return [...groups];
 }
 
-export const percent = (share) => `${Math.round(share * 100)}%`;
+export const percent = (share) => `${Math.round(share * 1000) / 10}%`;
 
 /** The totals of some units, and the share of their problems that has each quality. */
 export function measure(units) {

@@ -12,14 +12,20 @@ function answerPosition(kindSeed, turn, tileCount) {
   return deck.shuffle([...Array(tileCount).keys()])[turn % tileCount];
 }
 
+/** A tile out of its turn, or a typed answer that a third of the kind's problems already have. */
+function isPredictable({ choices, answer }, { placeAmong, siblings }) {
+  if (choices) return choices.indexOf(answer) !== placeAmong(choices.length);
+  const repeats = siblings.filter((sibling) => sibling.answer === answer).length;
+  return repeats >= Math.max(2, siblings.length / 3);
+}
+
 /** Zero for a problem with nothing against it. A worse flaw outweighs all the lesser ones. */
 function flawsOf(problem, slot, { used, avoided }) {
-  const { choices, answer } = problem;
   const numbers = numbersOf(problem);
-  const isMisplaced = choices && choices.indexOf(answer) !== slot.placeAmong(choices.length);
+
   return (
     (avoided.has(appearanceOf(problem)) ? 8 : 0) +
-    (isMisplaced ? 4 : 0) +
+    (isPredictable(problem, slot) ? 4 : 0) +
     (used.has(numbers) ? 2 : 0) +
     (avoided.has(numbers) ? 1 : 0)
   );
@@ -81,6 +87,7 @@ export function drawProblems({ seed, kinds, weights = {}, size, firstTurn = 0, a
     const slot = {
       kind: pile.kind,
       difficulty,
+      siblings: pile.problems,
       random: createRandom(`${kindSeed}/${turn}`),
       placeAmong: (tileCount) => answerPosition(kindSeed, turn, tileCount),
     };

@@ -8,8 +8,10 @@ const FIGURE_LABELS = ['A', 'B', 'C', 'D'];
 const isFigure = (value) => Boolean(value?.type);
 const isUsable = (value) => isFigure(value) || (typeof value === 'string' ? value : valueOf(value));
 
-const uniqueBy = (items, identify) =>
-  items.filter((item, index) => items.findIndex((it) => identify(it) === identify(item)) === index);
+function uniqueBy(items, identify) {
+  const identities = items.map(identify);
+  return items.filter((_, index) => identities.indexOf(identities[index]) === index);
+}
 
 /** The same for "0.5" and "1/2", so that no two tiles or mistakes share a value. */
 const identityOf = (value) =>

@@ -9,6 +9,7 @@ export const isShortDecimal = (fraction) => DECIMAL_SCALE % fraction.d === 0n;
 /** The exact value of a number, a Fraction or text such as "2 1/3". Null for float noise. */
 export function valueOf(value) {
   if (value instanceof Fraction) return value;
+  if (Number.isSafeInteger(value)) return new Fraction(value);
   const read = readNumber(String(value))?.value ?? null;
   return read && typeof value === 'number' && !isShortDecimal(read) ? null : read;
 }

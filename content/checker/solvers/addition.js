@@ -89,9 +89,7 @@ export default [
   onFigure('numberLine', /How many hops/, ({ figure: { points } }) =>
     Math.abs(points[0].at - points[1].at),
   ),
-  onFigure('column', /right answer/, ({ figure }) =>
-    evaluate(figure.numbers.join(figure.operator)),
-  ),
+
   onPrompt(/plus itself makes/, ({ numbers: [total] }) => total.div(2)),
   onPrompt(/^Which one checks this/, ({ numbers: [start] }) => start),
   onPrompt(/Round each number to the nearest (ten|hundred)/, estimate),

@@ -80,7 +80,8 @@ function extremeTile({ choices, match }) {
 }
 
 function workTheColumn({ prompt, figure: { operator, numbers, result } }) {
-  const equation = `${numbers.join(` ${operator} `)} = ${result ?? '?'}`;
+  const isResultAsked = !result || /right answer/.test(prompt);
+  const equation = `${numbers.join(` ${operator} `)} = ${isResultAsked ? '?' : result}`;
   return INEXACT.test(prompt) ? undefined : findUnknown(equation);
 }
 

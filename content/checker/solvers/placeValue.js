@@ -11,6 +11,9 @@ function readWord(total, word) {
   return total + (tens < 0 ? SMALL_WORDS.indexOf(word) : 20 + tens * 10);
 }
 
+/** A number under 1,000, from its name. */
+export const readWords = (text) => text.split(/[ -]/).reduce(readWord, 0);
+
 /** "4 tens and 2 ones" or "4 bags of 10 beads and 2 loose beads", as arithmetic. */
 const readBundles = ({ match: [, bundles] }) =>
   evaluate(
@@ -56,9 +59,7 @@ export default [
   onFigure('numberLine', /^What number is at the dot/, ({ figure }) => figure.points[0].at),
   onFigure('table', /100 chart/, readChart),
   onFigure('table', /^What number finishes the table/, readMoreOrLessTable),
-  onPrompt(/^Write the number\.\n(?!.*thousand)([a-z -]+)$/, ({ match }) =>
-    match[1].split(/[ -]/).reduce(readWord, 0),
-  ),
+  onPrompt(/^Write the number\.\n(?!.*thousand)([a-z -]+)$/, ({ match }) => readWords(match[1])),
   onPrompt(/^What number is ((?:\d+ (?:hundred|ten|one)s?(?:, | and )?)+)\?$/, readBundles),
   onPrompt(/^\w+ has (.+ of 10.*)\. How many \w+ is that\?$/, readBundles),
   onPrompt(/^How many (?:full tens are in|tens does it take to make) (.+)\?$/, (seen) =>
