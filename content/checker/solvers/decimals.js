@@ -48,7 +48,9 @@ const placeValue = [
 
 const factorsAndMultiples = [
   onPrompt(/matching .* in each\?/, ({ numbers: [one, other] }) => one.div(one.gcd(other))),
-  onPrompt(/greatest common factor|matching/, ({ numbers: [one, other] }) => one.gcd(other)),
+  onPrompt(/greatest common factor|as many matching/, ({ numbers: [one, other] }) =>
+    one.gcd(other),
+  ),
   onPrompt(/least common multiple|How soon|fewest cups/, ({ numbers: [one, other] }) =>
     one.lcm(other),
   ),

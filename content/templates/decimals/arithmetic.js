@@ -2,6 +2,7 @@
 import { count, list, num } from '../../kit/index.js';
 import { carriesIn, columnDifference, columnSum } from '../addition/columnMethod.js';
 import { firstJump, tapeFor } from '../calculations/index.js';
+import { howToDivide } from '../division/working.js';
 import { howToMultiply, timesFact } from '../multiplication/working.js';
 import { grids } from './pictures.js';
 import {
@@ -127,13 +128,11 @@ export function decimalProduct(first, second) {
 function quotientSteps(first, second, result) {
   const scaled = shortest(first.units, first.places - second.places);
   const { units } = padded(scaled, result.places);
-  const fact = `${num(units)} ÷ ${second.units} = ${num(result.units)}`;
+  const dividing = howToDivide(second.units, result.units);
   return [
     second.places > 0 &&
       `Multiply both numbers by ${num(second.scale)} to make the divisor whole: ${first} ÷ ${second} = ${scaled} ÷ ${second.units}.`,
-    result.places
-      ? `Think of ${scaled} as ${inUnits({ ...result, units })}: ${fact}.`
-      : `Now divide the whole numbers: ${fact}.`,
+    result.places ? `${scaled} is ${inUnits({ ...result, units })}. ${dividing}` : dividing,
     result.places > 0 && `${inUnits(result)} is ${result}.`,
   ];
 }

@@ -18,7 +18,7 @@ export const byLevel =
     level(difficulty, ...draws)(random);
 
 /** The key, steps and mistakes for writing a number as a decimal. */
-export function writeDecimal(number, lead) {
+function writeDecimal(number, lead) {
   const { units, places, whole, tail } = number;
   const part = inUnits({ units: tail, places });
   return {

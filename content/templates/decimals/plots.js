@@ -8,7 +8,7 @@ export const JOINING = {
       'kilometer',
       '{who} rides {A}[, rests for {n} minutes] and then rides {B} more. How far in all?',
     ],
-    ['liter', 'A barrel has {A} of water. Rain adds {B}[ in {n} days]. How much is that in all?'],
+    ['liter', 'A tub has {A} of water. Rain adds {B}[ in {n} days]. How much is that in all?'],
     ['kilogram', 'One box weighs {A} and another {B}. What is that in all?'],
     [
       'meter',
@@ -60,6 +60,7 @@ export const REPEATING = {
 export const AT_A_RATE = {
   sign: '×',
   reason: 'Multiply the amount by how many times it is taken',
+  suits: ({ second }) => second.places < 3,
   scenes: [
     ['kilogram', 'Each meter of chain weighs {B}. What does a chain {a} meters long weigh?'],
     ['liter', 'A pipe leaks {B} each hour. How much does it leak in {a} hours?'],
@@ -88,6 +89,7 @@ export const SHARING = {
 export const FITTING_IN = {
   sign: '÷',
   reason: 'Divide the total by the size of one',
+  suits: ({ result }) => result.places < 2,
   scenes: [
     ['liter', 'One bottle holds {B}. Exactly how many bottles make {A}?', 'bottle'],
     ['kilometer', 'One lap is {B}.[ It passes {n} trees.] Exactly how many laps make {A}?', 'lap'],
