@@ -19,7 +19,7 @@ const shapes = [
       return sizes.length === PARTS_IN[seen.match[1]] && new Set(sizes).size === 1;
     }),
   ),
-  onPrompt(/hich (?:bar|circle) .*?(not )?filled in\?/, (seen) => {
+  onPrompt(/^Which \w+ has .* (?:(empty)|filled in)\?/, (seen) => {
     const [named] = seen.numbers;
     return drawnTiles(seen, (whole) =>
       filledPart(whole).equals(seen.match[1] ? named.neg().add(1) : named),

@@ -98,12 +98,12 @@ function pickThePicture(random, difficulty) {
   const { top, bottom } = drawPart(random, difficulty);
   const shape = random.pick(['bar', 'circle']);
   const asksForEmpty = difficulty === 3;
-  const state = asksForEmpty ? 'not filled in' : 'filled in';
+  const state = asksForEmpty ? 'empty' : 'filled in';
   const showing = (some, parts) =>
     shapes(shape, [{ parts, filled: asksForEmpty ? parts - some : some }]);
   if (top * 2 === bottom || top + bottom > 12) return null;
   return {
-    prompt: `In which ${shape} is ${top}/${bottom} ${state}?`,
+    prompt: `Which ${shape} has ${top}/${bottom} of its parts ${state}?`,
     answer: showing(top, bottom),
     tiles: [showing(top, bottom - 1)],
     steps: [

@@ -44,7 +44,7 @@ function readThePoint(random, difficulty) {
 
 const ROUTES = [
   ['trail', 'Signs', 'hikes'],
-  ['race', 'Flags', 'runs'],
+  ['road', 'Cones', 'runs'],
   ['path', 'Posts', 'bikes'],
   ['beach', 'Flags', 'walks'],
 ];

@@ -36,7 +36,7 @@ function closestNumerator(random, difficulty) {
 
 function renameToCompare(random, difficulty) {
   const { numbers: [first, second] = [], picture } = unlikeFractions(random, difficulty, 2) ?? {};
-  if (!first || first.bottom % second.bottom === 0) return null;
+  if (!first || first.bottom % second.bottom === 0 || first.value.equals(second.value)) return null;
   const twin = renamed(first, lcm(first.bottom, second.bottom));
   const factor = twin.bottom / first.bottom;
   return {

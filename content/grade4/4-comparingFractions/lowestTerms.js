@@ -1,4 +1,4 @@
-import { frac, level, list, range } from '../../kit/index.js';
+import { frac, level, list } from '../../kit/index.js';
 import {
   barsFor,
   fraction,
@@ -7,6 +7,7 @@ import {
   SHAPES,
   shapes,
 } from '../../templates/fractions/index.js';
+import { factorsOf } from '../../templates/division/factors.js';
 
 /** At difficulty 3 the common factor is not prime, so one halving doesn't finish the job. */
 function drawUnreduced(random, difficulty, largest = 60) {
@@ -73,7 +74,7 @@ function simplifyThePicture(random, difficulty) {
   const drawn = drawUnreduced(random, difficulty, 24);
   if (!drawn) return null;
   const { top, bottom } = drawn.given;
-  const shape = random.pick(difficulty === 1 ? SHAPES : ['square', 'circle']);
+  const shape = difficulty === 1 ? random.pick(SHAPES) : 'square';
   return {
     prompt: `What fraction of the ${shape} is filled in? Use lowest terms.`,
     figure: shapes(shape, [{ parts: bottom, filled: top }]),
@@ -85,7 +86,7 @@ function findTheDivisor(random, difficulty) {
   const drawn = drawUnreduced(random, difficulty);
   if (!drawn) return null;
   const { given, factor } = drawn;
-  const factors = range(1, given.top).filter((number) => given.top % number === 0);
+  const factors = factorsOf(given.top);
   return {
     prompt: `To put ${given} in lowest terms in one step, what do you divide the top and the bottom by?`,
     answer: factor,

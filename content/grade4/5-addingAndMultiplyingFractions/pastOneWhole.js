@@ -104,7 +104,7 @@ function regroupStory(random, difficulty) {
 
 function readPastOne(random, difficulty) {
   const number = mixedNumbers(
-    ...level(difficulty, [[2, 3, 4, 5], 1, 1], [[3, 4, 5], 2, 2], [[5, 6, 8], 2, 3]),
+    ...level(difficulty, [[2, 3, 4, 5], 1, 1], [[3, 4, 5], 2, 2], [[4, 5, 6], 3, 3]),
   )(random);
   const { whole, top, bottom, pieces } = number;
   const solution = intoPieces(

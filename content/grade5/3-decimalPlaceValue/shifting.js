@@ -55,8 +55,8 @@ export const BATCHES = [
     reason: 'Multiply the amount for one by how many there are',
     scenes: [
       ['gram', 'Each pebble weighs {A}. What do {b} of them weigh?'],
-      ['centimeter', 'Each link of a chain adds {A}. How long is a chain of {b} links?'],
-      ['liter', 'Each flask holds {A}. How much do {b} flasks hold?'],
+      ['centimeter', 'Each step of a tiny robot is {A}. How far are {b} steps?'],
+      ['liter', 'Each stroke of a pump moves {A} of water. How much do {b} strokes move?'],
     ],
   },
   {

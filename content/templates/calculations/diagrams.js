@@ -88,12 +88,14 @@ export const missingSide = posing((working, { random, options: units }) => {
 });
 
 const MAX_TICKS = 40;
+const MAX_JUMPS = 24;
 
 /** A line from 0 past `end` with only the first jump drawn, or false when it is too crowded. */
 export function firstJump(end, jump, step) {
   const max = end.value.ceil().valueOf();
   return (
     exact(max, step).lte(MAX_TICKS) &&
+    exact(max, jump).lte(MAX_JUMPS) &&
     end.value.gt(jump.value) && {
       type: 'numberLine',
       min: 0,

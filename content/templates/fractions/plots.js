@@ -1,4 +1,6 @@
 // Stories for fraction arithmetic. templates/calculations/stories.js explains the placeholders.
+import { exact } from '../../kit/index.js';
+import { tapeFor } from '../calculations/index.js';
 import { twoTapes } from './pictures.js';
 
 export const JOINING = {
@@ -120,6 +122,8 @@ export const FITTING_IN = {
 export const SHARING = {
   sign: '÷',
   reason: 'The amount is split equally, so divide',
+  suits: ({ answer }) => exact(answer).d <= 40,
+  pictureOf: tapeFor,
   scenes: [
     [
       'pound',
