@@ -47,10 +47,12 @@ test('every named mistake is defined once, explained to the parent and met in a 
   const folder = new URL('mistakes/', import.meta.url);
   const subjects = readdirSync(folder).filter((name) => name !== 'index.js');
   const modules = await Promise.all(subjects.map((name) => import(new URL(name, folder))));
-  const defined = modules.flatMap((module) => Object.keys(module.default));
+  const defined = modules.flatMap((module) => Object.entries(module.default));
   const met = new Set(problems.flatMap(({ mistakes }) => mistakes.map(({ mistake }) => mistake)));
 
-  assert.deepEqual(defined.sort(), [...met].sort());
+  const twice = defined.filter(([key, mistake]) => MISTAKES[key] !== mistake);
+  const unused = Object.keys(MISTAKES).filter((key) => !met.has(key));
+  assert.deepEqual({ twice, unused }, { twice: [], unused: [] });
   for (const { title, explanation, tryAtHome } of Object.values(MISTAKES)) {
     assert.match(title, /^[A-Z].*[^.]$/);
     for (const sentence of [explanation, tryAtHome]) assert.match(sentence, /[.?!]["”]?$/);

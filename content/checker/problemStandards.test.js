@@ -39,6 +39,7 @@ const mistake = (given, key = 'countsStartingNumber') => ({ mistakes: [{ given, 
 
 const PLANTED = {
   'a wrong key': [{ answer: '8' }, /second way gives 7/],
+  'a prompt that breaks its solver': [{ prompt: 'The rest are red.' }, /breaks a solver/],
   'a float in a key': [
     { prompt: '1.1 × 3 = ?', answer: `${1.1 * 3}`, keys: ['point'] },
     /cannot be typed/,
@@ -73,6 +74,7 @@ const PLANTED = {
   'a value left unfilled': [step('Add undefined to 4.'), /never filled in/],
   'a hyphen for a minus': [step('Think of 8 - 1.'), /keyboard sign/],
   'a stray space': [step('Count  on from 4.'), /stray space/],
+  'a symbol that is not read aloud': [step('Count on from 4 ★ 3.'), /unread/],
   'false arithmetic in a step': [step('We know 3 + 3 = 7, so stop.'), /"3 \+ 3 = 7"/],
   'a running equals sign': [step('3 + 3 = 6 + 1 = 7'), /"3 \+ 3 = 6 \+ 1"/],
   'a false comparison in a step': [step('So 1/3 < 1/8.'), /is false/],

@@ -12,7 +12,12 @@ const show = (results) => results.map((result) => result.toFraction?.() ?? resul
 
 /** Solves a problem without its key. Gives `{ solved, fault }`. */
 export function secondOpinion(problem, chapter) {
-  const result = solveAsSeen(problem, chapter);
+  let result;
+  try {
+    result = solveAsSeen(problem, chapter);
+  } catch (error) {
+    return { solved: false, fault: `breaks a solver: ${error.stack.split('\n', 2).join('')}` };
+  }
   if (result === undefined) return { solved: false, fault: null };
 
   const { answer, choices } = problem;

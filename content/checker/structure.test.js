@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { checkCourse, checkProblem } from '../index.js';
 
 const PLAIN = { type: 'numeric', prompt: '3 ÷ 4 = ?', answer: '0.75', difficulty: 1 };

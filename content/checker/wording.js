@@ -1,4 +1,5 @@
 // Checks on every text that a child reads or hears.
+import { toSpeech } from '@tenleaf/rules/text';
 import pluralize from 'pluralize';
 import { THINGS } from '../kit/cast.js';
 import { an, plural } from '../kit/words.js';
@@ -54,10 +55,14 @@ const SLIPS = [
   [/ {2}|^\s|\s$| [.,](?!\.)| \n|\n /, 'a stray space'],
 ];
 
+const UNSPOKEN = /[^\p{L}\d\s.,?!:;'’"“”-]/u;
+
 export function* textFaults(text) {
   for (const [pattern, slip] of SLIPS) if (pattern.test(text)) yield `has ${slip}`;
   yield* pluralFaults(text);
   yield* articleFaults(text);
+  const [symbol] = UNSPOKEN.exec(toSpeech(text)) ?? [];
+  if (symbol) yield `leaves "${symbol}" unread when it is spoken`;
 }
 
 /** Floats and unfilled values among a figure's numbers and labels. */

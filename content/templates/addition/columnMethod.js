@@ -55,9 +55,9 @@ function subtractColumn(top, bottom, place) {
   if (digit >= taken) return `${opening} ${digit} − ${taken} = ${digit - taken}.`;
 
   const lender = placesOf(top).findLast((other) => other > place && digitAt(top, other));
-  const onward = lender > place * 10 ? ', one place at a time' : '';
+  const onward = lender > place * 10 ? ', step by step' : '';
   const subtracting = `${digit + 10} − ${taken} = ${digit + 10 - taken}`;
-  return `${opening} trade 1 ${placeName(lender)}${onward}. Then ${subtracting}.`;
+  return `${opening} trade 1 ${placeName(lender)}${onward}. ${subtracting}.`;
 }
 
 export function columnDifference(top, bottom) {

@@ -34,7 +34,8 @@ export const subtractInColumns = inColumns('Subtract.', asDifference);
 const fixColumns = (pose) =>
   template((fact, random) => {
     const { operator, numbers, work } = pose(fact);
-    const slips = Object.values(work.mistakes).filter((slip) => slip && slip !== work.answer);
+    const isBelievable = (slip) => slip && slip !== work.answer && slip < work.answer * 100;
+    const slips = Object.values(work.mistakes).filter(isBelievable);
     if (!slips.length) return null;
     return {
       prompt: `${random.person()} made a mistake. What is the right answer?`,
