@@ -15,3 +15,9 @@ input:autofill {
   background-clip: text;
   -webkit-text-fill-color: #e9f5f0;
 }
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    transition: none !important;
+  }
+}

@@ -1,20 +1,21 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { opacity, radii, sizes, space } from '@/theme';
 import { Icon } from './Icon';
+import { pressOnSpace } from './pressOnSpace';
 import { Text } from './Text';
 
 /** A target with no face of its own, such as an icon, a link or a row. It dims while pressed. */
-export function Flat({ role = 'button', label, disabled, style, ...pressable }) {
+export function Flat({ role = 'button', label, style, ...pressable }) {
   return (
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
+      onKeyDown={pressOnSpace(role, pressable)}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        pressable.disabled && styles.disabled,
       ]}
       {...pressable}
     />

@@ -1,5 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/theme';
 
@@ -10,18 +17,23 @@ const WIDTHS = {
   wide: sizes.parentColumn,
 };
 
-/** A centered column, clear of notches and the keyboard. `header` and `footer` don't scroll. */
+/**
+ * A centered column, clear of notches and the keyboard. `header` and `footer` don't scroll.
+ * With `snug`, a tablet's footer follows the content instead of waiting far below it.
+ */
 export function Screen({
   width = 'child',
   header,
   footer,
   scroll = true,
+  snug,
   scrollRef,
   refreshing = false,
   onRefresh,
   contentStyle,
   children,
 }) {
+  const isTablet = useWindowDimensions().width >= sizes.tabletWidth;
   const column = [styles.column, { maxWidth: WIDTHS[width] }];
   const content = [column, styles.content, !header && styles.top, !footer && styles.bottom];
   const refreshControl = onRefresh && (
@@ -42,6 +54,7 @@ export function Screen({
           {scroll ? (
             <ScrollView
               ref={scrollRef}
+              style={snug && isTablet && styles.snug}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerStyle={[content, contentStyle]}
@@ -60,6 +73,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  snug: { flexGrow: 0, marginBottom: space.md },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.xl },
   content: { flexGrow: 1, gap: space.md },
   top: { paddingTop: space.xl },

@@ -1,10 +1,9 @@
-import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '@/theme';
+import { pressOnSpace } from './pressOnSpace';
+import { SinkingFace } from './SinkingFace';
 
 const TRAVEL = sizes.lip - sizes.border;
-const SPRING = { mass: 0.4, damping: 18, stiffness: 700, overshootClamping: true };
 
 const PAINTS = {
   raised: { face: colors.raised, edge: colors.line },
@@ -29,27 +28,26 @@ export function Tactile({
   children,
   ...pressable
 }) {
-  const depth = useSharedValue(0);
-  const sunk = useAnimatedStyle(() => ({ transform: [{ translateY: depth.get() }] }));
   const { face, edge } = PAINTS[tone];
   const paint = { backgroundColor: face, borderColor: edge, borderRadius: radius };
-
-  const sink = () => {
-    depth.set(withSpring(TRAVEL, SPRING));
-    if (Platform.OS !== 'web') impactAsync(ImpactFeedbackStyle.Light);
-  };
 
   return (
     <Pressable
       role={role}
       aria-label={label}
-      onPressIn={sink}
-      onPressOut={() => depth.set(withSpring(0, SPRING))}
+      onKeyDown={pressOnSpace(role, pressable)}
+      delayPressIn={0}
       style={[{ borderRadius: radius }, styles.target, style]}
       {...pressable}
     >
-      <View style={[styles.base, { backgroundColor: edge, borderRadius: radius }]} />
-      <Animated.View style={[styles.face, paint, faceStyle, sunk]}>{children}</Animated.View>
+      {({ pressed }) => (
+        <>
+          <View style={[styles.base, { backgroundColor: edge, borderRadius: radius }]} />
+          <SinkingFace depth={pressed ? TRAVEL : 0} style={[styles.face, paint, faceStyle]}>
+            {children}
+          </SinkingFace>
+        </>
+      )}
     </Pressable>
   );
 }

@@ -22,8 +22,13 @@ function toApiError({ status, data }) {
 }
 
 /** Sends one request. `expects` names a field of the reply, or is true for any JSON object. */
-export function createTransport({ baseUrl, timeout = TIMEOUT_MS }) {
-  const http = create({ baseURL: `${baseUrl}/api/v1`, timeout, validateStatus: null });
+export function createTransport({ baseUrl, ...axiosOptions }) {
+  const http = create({
+    baseURL: `${baseUrl}/api/v1`,
+    timeout: TIMEOUT_MS,
+    validateStatus: null,
+    ...axiosOptions,
+  });
 
   return async function send({ expects, ...request }, token) {
     const headers = token ? { Authorization: `Bearer ${token}` } : {};

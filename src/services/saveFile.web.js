@@ -1,0 +1,8 @@
+/** Downloads a JSON file. */
+export async function saveJsonFile(name, json) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
