@@ -1,0 +1,116 @@
+import { parseMathText, toSpeech } from '@tenleaf/rules/text';
+import { memo } from 'react';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { colors, fonts, sizes } from '@/theme';
+import { Stacked } from './Stacked';
+import { FRACTION_SCALE, lineWidth, sizeToFit, WORD_GAP } from './textFit';
+
+const scaled = (type, scale, leading) => ({
+  ...type,
+  fontSize: Math.round(type.fontSize * scale),
+  lineHeight: Math.round(type.fontSize * scale * leading),
+});
+
+function Fraction({ piece, type }) {
+  const small = { ...scaled(type, FRACTION_SCALE, 1.15), paddingHorizontal: type.fontSize * 0.12 };
+  const term = (text) => <Text style={[small, text === '?' && styles.unknown]}>{text}</Text>;
+  return (
+    <>
+      {piece.whole && <Text style={type}>{piece.whole}</Text>}
+      <Stacked
+        top={term(piece.top)}
+        bottom={term(piece.bottom)}
+        size={type.fontSize}
+        ink={type.color}
+      />
+    </>
+  );
+}
+
+const PIECES = {
+  fraction: Fraction,
+  text: ({ piece, type }) => <Text style={[type, styles.shrinks]}>{piece.text}</Text>,
+  power: ({ piece, type }) => (
+    <Text style={[scaled(type, 0.62, 1.15), { marginBottom: type.fontSize * 0.55 }]}>
+      {piece.text}
+    </Text>
+  ),
+  blank: ({ type }) => (
+    <View
+      style={[styles.blank, { borderRadius: type.fontSize / 4, minWidth: type.fontSize * 1.1 }]}
+    >
+      <Text style={[scaled(type, 0.8, 1.25), styles.unknown]}>?</Text>
+    </View>
+  ),
+};
+
+function Line({ line, type, center }) {
+  if (line.words.flat().every((piece) => piece.type === 'text')) {
+    return <Text style={[type, center && styles.centerText]}>{line.text}</Text>;
+  }
+  return (
+    <View
+      accessible
+      role="math"
+      aria-label={toSpeech(line.text)}
+      style={[styles.line, center && styles.centerLine, { columnGap: type.fontSize * WORD_GAP }]}
+    >
+      {line.words.map((word, wordIndex) => (
+        <View key={wordIndex} style={styles.word}>
+          {word.map((piece, index) => {
+            const Piece = PIECES[piece.type];
+            return <Piece key={index} piece={piece} type={type} />;
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/**
+ * Sets a problem's plain text as a textbook would. `color` and `font` name the theme's. Given the
+ * `width` at hand, a line of bare math grows toward `bareSize`.
+ */
+export const MathText = memo(function MathText({
+  text,
+  size,
+  bareSize = size,
+  width = Infinity,
+  color = 'text',
+  font = 'heading',
+  center,
+  style,
+}) {
+  const { fontScale } = useWindowDimensions();
+  const leading = font === 'heading' ? 1.25 : 1.4;
+
+  function typeFor(line) {
+    const fontSize = line.isBare
+      ? sizeToFit(lineWidth(line), width / fontScale, size, bareSize)
+      : size;
+    return scaled({ fontSize, fontFamily: fonts[font], color: colors[color] }, 1, leading);
+  }
+
+  return (
+    <View style={[{ gap: bareSize / 5 }, style]}>
+      {parseMathText(text).map((line, index) => (
+        <Line key={index} line={line} type={typeFor(line)} center={center} />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  centerLine: { justifyContent: 'center' },
+  centerText: { textAlign: 'center' },
+  word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  shrinks: { flexShrink: 1 },
+  blank: {
+    alignItems: 'center',
+    borderWidth: sizes.border,
+    borderColor: colors.mintEdge,
+    backgroundColor: colors.card,
+  },
+  unknown: { color: colors.mint },
+});

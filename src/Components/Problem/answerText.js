@@ -1,0 +1,14 @@
+const CLINGS_TO_NUMBER = /^[%°¢]/;
+
+export const leadsNumber = (unit) => unit === '$';
+
+export const withTrueMinus = (text) => text.replace(/^-/, '−');
+
+/** An answer as it is written with its unit: "$4.50", "35°" or "22.5 cm²". */
+export function answerText({ type, unit, answer }, value = answer) {
+  if (type === 'choice') return value;
+  const number = withTrueMinus(value);
+  if (!unit) return number;
+  if (leadsNumber(unit)) return number.replace(/^−?/, (sign) => sign + unit);
+  return number + (CLINGS_TO_NUMBER.test(unit) ? '' : ' ') + unit;
+}

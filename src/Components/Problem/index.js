@@ -1,0 +1,5 @@
+export { Answer } from './Answer';
+export { MathText } from './MathText';
+export { ProblemView } from './ProblemView';
+export { Sprig } from './Sprig';
+export { Steps } from './Steps';

@@ -1,0 +1,30 @@
+import { parseMathText } from '@tenleaf/rules/text';
+
+// React Native can't measure text before drawing it, so widths come from Lexend's, a little rounded up.
+const emsOf = (text) => text.length * 0.64 - (text.match(/[.,:()|iljtfr]/g)?.length ?? 0) * 0.24;
+
+export const WORD_GAP = 0.28;
+export const FRACTION_SCALE = 0.85;
+
+const PIECE_WIDTHS = {
+  text: ({ text }) => emsOf(text),
+  power: ({ text }) => emsOf(text) * 0.65,
+  blank: () => 1.15,
+  fraction: ({ whole, top, bottom }) =>
+    emsOf(whole ?? '') + Math.max(emsOf(top), emsOf(bottom)) * FRACTION_SCALE + 0.45,
+};
+
+const wordWidth = (word) => word.reduce((sum, piece) => sum + PIECE_WIDTHS[piece.type](piece), 0);
+
+/** About how many ems wide a parsed line is. */
+export const lineWidth = ({ words }) =>
+  words.reduce((sum, word) => sum + wordWidth(word) + WORD_GAP, -WORD_GAP);
+
+export const textWidth = (text) => Math.max(0, ...parseMathText(text).map(lineWidth));
+
+export const hasFraction = (text) =>
+  parseMathText(text).some(({ words }) => words.flat().some(({ type }) => type === 'fraction'));
+
+/** The largest size between `least` and `most` at which `ems` fit in `room` pixels. */
+export const sizeToFit = (ems, room, least, most) =>
+  Math.max(least, Math.min(most, Math.floor(room / ems)));
