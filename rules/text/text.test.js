@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseMathText, toSpeech } from './index.js';
 
 const text = (value) => ({ type: 'text', text: value });
@@ -44,6 +44,7 @@ for (const [source, said] of [
   ['$1.01, $0.50 or $12', 'one dollar and one cent, fifty cents or twelve dollars'],
   ['1¢ < 25¢', 'one cent is less than twenty-five cents'],
   ['3:45, 3:05 or 3:00', 'three forty-five, three oh five or three o’clock'],
+  ['Answer in °C.', 'Answer in degrees Celsius.'],
   ['2 : 3', 'two to three'],
   ['25% of 90°', 'twenty-five percent of ninety degrees'],
   ['2(3 + 4)', 'two times open parenthesis three plus four close parenthesis'],

@@ -15,7 +15,6 @@ const SYMBOLS = {
   '>': 'is greater than',
   '≤': 'is less than or equal to',
   '≥': 'is greater than or equal to',
-  '%': 'percent',
   '[': 'open bracket',
   ']': 'close bracket',
   '{': 'open brace',

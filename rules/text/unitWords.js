@@ -39,7 +39,7 @@ const AMOUNT = String.raw`(\d+(?:[,./]\d+)*|\?)`;
 const NAME = `(${Object.keys(UNITS).join('|')})`;
 const MEASURE = new RegExp(String.raw`${AMOUNT} ${NAME}\b([²³])?(?:/${NAME}\b)?`, 'g');
 const AREA_OR_VOLUME = new RegExp(String.raw`\b(?!h|g)${NAME}([²³])`, 'g');
-const SIGNED = new RegExp(`${AMOUNT} ?(${Object.keys(SIGNS).join('|')})`, 'g');
+const SIGNED = new RegExp(`(?:${AMOUNT} ?)?(${Object.keys(SIGNS).join('|')})`, 'g');
 
 // "3 in each bag" has no inches in it.
 const AFTER_INCHES = /^($|[^ ]| [^\w$]| (long|wide|tall|high|deep|thick|by|and|of|to|is|\w+er)\b)/;
@@ -58,4 +58,4 @@ export const spellUnits = (line) =>
   line
     .replace(MEASURE, sayMeasure)
     .replace(AREA_OR_VOLUME, (_, unit, power) => POWERS[power] + nameFor('', UNITS[unit]))
-    .replace(SIGNED, (_, amount, sign) => `${amount} ${nameFor(amount, SIGNS[sign])}`);
+    .replace(SIGNED, (_, amount = '', sign) => `${amount} ${nameFor(amount, SIGNS[sign])}`);

@@ -1,0 +1,81 @@
+import { entryToText } from '@tenleaf/rules';
+import { parseMathText } from '@tenleaf/rules/text';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { holdsAnswer } from '@/Components/Figures/Figure';
+import { useSize } from '@/hooks/useSize';
+import { fontSizes } from '@/theme';
+import { AnswerBox } from './AnswerBox';
+import { MathText } from './MathText';
+import { SafeFigure } from './SafeFigure';
+import { ScrollArea } from './ScrollArea';
+import { RIGHT } from './verdicts';
+
+const LEAST_FIGURE_HEIGHT = 96;
+const LONG_PROMPT = 70;
+
+function FigureWithAnswer({ entryStore, verdict, ...figure }) {
+  const text = useStore(entryStore, entryToText);
+  const marked = verdict === RIGHT ? 'correct' : 'wrong';
+  return <SafeFigure {...figure} answer={{ text, tone: verdict ? marked : 'typing' }} />;
+}
+
+/** The prompt, the figure and the answer box. The figure gets the height that the other two leave. */
+export function Stage({ problem, layout, entryStore, verdict, onFigureFail }) {
+  const { prompt, figure, type, unit } = problem;
+  const [stage, onStageLayout] = useSize();
+  const [words, onWordsLayout] = useSize();
+  const [box, onBoxLayout] = useSize();
+
+  const isTypedInFigure = type === 'numeric' && holdsAnswer(figure);
+  // A sum that is set in columns is not written out a second time above them.
+  const showsPrompt = !(isTypedInFigure && parseMathText(prompt).every((line) => line.isBare));
+  const isCrowded = figure && (layout.isShort || prompt.length > LONG_PROMPT);
+  const gap = figure || layout.isShort ? layout.gap * 1.5 : layout.margin;
+
+  const isMeasured = stage && words && box;
+  const drawing = figure &&
+    isMeasured && {
+      figure,
+      maxWidth: layout.width,
+      maxHeight: Math.max(
+        LEAST_FIGURE_HEIGHT,
+        Math.floor(stage.height - words.height - box.height - 3 * gap),
+      ),
+      onFail: onFigureFail,
+    };
+
+  return (
+    <ScrollArea
+      label="Problem"
+      onLayout={onStageLayout}
+      contentStyle={[styles.stage, { gap }, figure && !isMeasured && styles.unseen]}
+    >
+      <View onLayout={onWordsLayout}>
+        {showsPrompt && (
+          <MathText
+            text={prompt}
+            size={isCrowded ? Math.max(fontSizes.heading, layout.prompt - 2) : layout.prompt}
+            bareSize={isCrowded ? fontSizes.display : layout.prompt * 2.2}
+            width={layout.width}
+            center
+          />
+        )}
+      </View>
+      {drawing && isTypedInFigure && (
+        <FigureWithAnswer {...drawing} entryStore={entryStore} verdict={verdict} />
+      )}
+      {drawing && !isTypedInFigure && <SafeFigure {...drawing} />}
+      <View onLayout={onBoxLayout}>
+        {type === 'numeric' && !isTypedInFigure && (
+          <AnswerBox entryStore={entryStore} unit={unit} verdict={verdict} height={layout.box} />
+        )}
+      </View>
+    </ScrollArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { justifyContent: 'center' },
+  unseen: { opacity: 0 },
+});
