@@ -18,6 +18,11 @@ export function resultOf({ clientId, planned, status, day, attempts, receipt }) 
   return { clientId, planId: planned.planId, status, day, kind, correct, total };
 }
 
+export const missesOf = ({ planned, attempts }) =>
+  attempts.flatMap(({ given, isCorrect, skipped }, index) =>
+    isCorrect || skipped ? [] : { given, problem: planned.problems[index] },
+  );
+
 const countedSessions = ({ sessions }, childId) =>
   sessions.filter((session) => session.childId === childId && !session.refusal);
 
