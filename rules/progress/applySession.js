@@ -26,7 +26,7 @@ function tallyTopGrade(progress, { grade, unitId }, score) {
 function applyPractice(progress, { course, history, planned, session, kind, score }) {
   let next = progress;
   if (planned.unitId === progress.unitId) {
-    next = advanceInUnit(next, { course, history, kind, lessonId: planned.lessonId, score });
+    next = advanceInUnit(next, { ...planned, course, history, kind, score });
   }
   if (planned.grade === progress.grade) {
     next = addToWindow(next, { sessionId: session.id, ...score });

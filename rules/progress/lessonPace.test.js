@@ -6,7 +6,12 @@ for (const [scores, lessonId] of [
   [[8], 'g1-u1-l2'],
   [[7], 'g1-u1-l1'],
   [[7, 8], 'g1-u1-l2'],
-  [[3, 3, 3], 'g1-u1-l2'],
+  [[5, 8], 'g1-u1-l1'],
+  [[5, 10], 'g1-u1-l2'],
+  [[3], 'g1-u1-l1'],
+  [[3, 3], 'g1-u1-l2'],
+  [[6, 6, 6], 'g1-u1-l1'],
+  [[6, 6, 6, 6], 'g1-u1-l2'],
 ]) {
   test(`after ${scores.join(', ')} of 10 the lesson is ${lessonId}`, () => {
     assert.equal(testChild(1).play(...scores).progress.lessonId, lessonId);

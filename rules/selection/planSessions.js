@@ -45,7 +45,7 @@ function likelyStateAfter(state, { kind, lessonId, problemIds }) {
   return {
     ...state,
     history,
-    progress: advanceInUnit(progress, { course, history, kind, lessonId, score }),
+    progress: advanceInUnit(progress, { course, history, kind, lessonId, problemIds, score }),
     dailyThisWeek: state.dailyThisWeek + (kind === 'daily' ? 1 : 0),
   };
 }

@@ -31,6 +31,13 @@ describe('the difficulty ladder', () => {
     assert.equal(hardness(planAfter(2, 9, 9)[0]), 30);
   });
 
+  test('holds at 80%, and eases as scores stay under it', () => {
+    const [usual, steady, shaky, shakier] = [[], [8, 8], [7], [7, 6]].map((scores) =>
+      hardness(planAfter(...scores)[0]),
+    );
+    assert.ok(usual === steady && steady > shaky && shaky >= shakier);
+  });
+
   test('is easiest after one low score', () => {
     assert.equal(hardness(planAfter(9, 9, 5)[0]), 10);
   });
