@@ -1,3 +1,4 @@
+import { CHECK_LENGTH } from '@tenleaf/rules';
 import { NextUpCard } from '@/Components/Practice/NextUpCard';
 import { ResultScreen } from '@/Components/Practice/ResultScreen';
 import { useStart } from '@/hooks/useStart';
@@ -20,7 +21,7 @@ export function UnitCheck({ child, session, navigation }) {
         icon="flag"
         tone="lilac"
         title="Unit check"
-        message={`${session.planned.unitTitle}. 20 problems, all on your own. Take your time.`}
+        message={`${session.planned.unitTitle}. ${CHECK_LENGTH} problems, all on your own. Take your time.`}
       />
     </ResultScreen>
   );

@@ -48,6 +48,7 @@ export function Stage({ problem, layout, entryStore, verdict, onFigureFail }) {
   return (
     <ScrollArea
       label="Problem"
+      testID={problem.id}
       onLayout={onStageLayout}
       contentStyle={[styles.stage, { gap }, figure && !isMeasured && styles.unseen]}
     >

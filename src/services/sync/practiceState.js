@@ -8,15 +8,17 @@ export const isBegun = ({ status }) => status === 'inProgress';
 
 export const isWaiting = (session) => !isBegun(session) && !session.receipt && !session.refusal;
 
-/** A session's kind and score: the server's once it has answered, until then the device's own. */
-export function resultOf({ clientId, planned, status, day, attempts, receipt }) {
-  const { kind, correct, total } = receipt?.session ?? {
-    kind: planned.kind,
-    correct: attempts.filter((attempt) => attempt.isCorrect).length,
-    total: attempts.filter((attempt) => !attempt.skipped).length,
-  };
-  return { clientId, planId: planned.planId, status, day, kind, correct, total };
-}
+/** A session's day, kind and score: the server's once it has answered, until then the device's. */
+export const resultOf = ({ clientId, planned, status, day, attempts, receipt }) => ({
+  clientId,
+  planId: planned.planId,
+  status,
+  day,
+  kind: planned.kind,
+  correct: attempts.filter((attempt) => attempt.isCorrect).length,
+  total: attempts.filter((attempt) => !attempt.skipped).length,
+  ...receipt?.session,
+});
 
 export const missesOf = ({ planned, attempts }) =>
   attempts.flatMap(({ given, isCorrect, skipped }, index) =>
