@@ -9,11 +9,16 @@ import {
   turned,
   whichOnes,
 } from '../../templates/geometry/outlines.js';
-import { countByRule, FAMILIES, pickByRule } from '../../templates/geometry/quadrilaterals.js';
+import {
+  countByRule,
+  FAMILIES,
+  ONE_PARALLEL_PAIR,
+  pickByRule,
+} from '../../templates/geometry/quadrilaterals.js';
 
 const RULES = [
   FAMILIES.parallelogram,
-  { rule: 'exactly 1 pair of parallel sides', has: ({ parallel }) => parallel === 1 },
+  ONE_PARALLEL_PAIR,
   { rule: 'no parallel sides', has: ({ parallel }) => parallel === 0 },
   { rule: 'perpendicular sides', has: ({ right }) => right > 0 },
 ];

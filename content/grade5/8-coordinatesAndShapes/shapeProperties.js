@@ -1,6 +1,11 @@
 import { an, level } from '../../kit/index.js';
 import { drawingOf } from '../../templates/geometry/outlines.js';
-import { FAMILIES, leaning, QUADRILATERALS } from '../../templates/geometry/quadrilaterals.js';
+import {
+  FAMILIES,
+  leaning,
+  ONE_PARALLEL_PAIR,
+  QUADRILATERALS,
+} from '../../templates/geometry/quadrilaterals.js';
 import { anyUnit, inUnit } from '../../templates/geometry/rectangles.js';
 
 function applyTheProperty(random, difficulty) {
@@ -81,7 +86,7 @@ const PROPERTIES = [
   FAMILIES.rectangle,
   FAMILIES.rhombus,
   { rule: 'exactly 2 right angles', has: ({ right }) => right === 2 },
-  { rule: 'no parallel sides', has: ({ parallel }) => parallel === 0 },
+  ONE_PARALLEL_PAIR,
 ];
 
 function alwaysOrSometimes(random, difficulty) {

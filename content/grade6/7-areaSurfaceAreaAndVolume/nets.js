@@ -4,8 +4,8 @@ import { halved } from './heights.js';
 import { anyBoxSize, boxSurface } from './surfaces.js';
 
 function pyramidNet(random, difficulty) {
-  const side = random.int(...level(difficulty, [2, 5], [5, 9], [9, 14]));
-  const slant = random.int(Math.ceil(side * 0.7), side + 1);
+  const side = random.int(...level(difficulty, [3, 6], [6, 9], [10, 14]));
+  const slant = random.int(Math.ceil(side * 0.65), side - 1);
   const [base, face] = [side * side, halved(side * slant)];
   const answer = base + 2 * side * slant;
   return {

@@ -108,12 +108,13 @@ export function marked(points) {
 
 export const drawingOf = (...polygons) => ({ type: 'drawing', polygons });
 
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth'];
+
 /** Says which of several shapes are the ones to count. */
 export function whichOnes(matches) {
-  const places = matches.flatMap((isMatch, index) => (isMatch ? [index + 1] : []));
-  const which =
-    places.length === 1 ? `only number ${places[0]} fits` : `numbers ${list(places)} fit`;
-  return `Go in reading order: ${which}. That makes ${places.length}.`;
+  const places = matches.flatMap((isMatch, index) => (isMatch ? [ORDINALS[index]] : []));
+  const which = places.length === 1 ? `only the ${places[0]} one fits` : `the ${list(places)} fit`;
+  return `Check each one, left to right: ${which}. That makes ${places.length}.`;
 }
 
 export const howMany = (items, fits) => items.filter(fits).length;

@@ -84,10 +84,14 @@ export const FAMILIES = {
   },
 };
 
-export const familyPlural = (family) => (family === 'rhombus' ? 'rhombuses' : `${family}s`);
+export const ONE_PARALLEL_PAIR = {
+  rule: 'exactly 1 pair of parallel sides',
+  has: ({ parallel }) => parallel === 1,
+};
 
-export const READ_THE_MARKS =
-  'Small squares mark right angles. Sides with matching marks are equal.';
+const familyPlural = (family) => (family === 'rhombus' ? 'rhombuses' : `${family}s`);
+
+const READ_THE_MARKS = 'Small squares mark right angles. Sides with matching marks are equal.';
 export const PARALLEL_MEANS = 'Parallel sides run the same way and would never meet.';
 
 const hintFor = (rule) => {
@@ -170,7 +174,8 @@ export const bestName = (names) => (random, difficulty) => {
     choices: names,
     steps: [
       READ_THE_MARKS,
-      `It has ${FAMILIES[name].rule}, so it is ${an(name)}. No other name here that fits it says more.`,
+      `It has ${FAMILIES[name].rule}, so it is ${an(name)}.`,
+      'Each other name either does not fit or tells less about it.',
     ],
     mistakes: { goesByLooks: names.filter((other) => !FAMILIES[other].has(QUADRILATERALS[drawn])) },
   };

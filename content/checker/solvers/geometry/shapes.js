@@ -25,6 +25,7 @@ const cornersLike = (kind, points) => cornerKinds(points).filter((each) => each 
 
 const FEATURES = {
   '4 right angles': (points) => cornersLike('right', points) === 4,
+  'exactly 2 right angles': (points) => cornersLike('right', points) === 2,
   'no right angles': (points) => cornersLike('right', points) === 0,
   'perpendicular sides': (points) => cornersLike('right', points) > 0,
   '4 equal sides': hasEqualSides,
@@ -63,7 +64,26 @@ export const onTiles = (pattern, fits) =>
     choices.filter((_, index) => fits(choiceFigures[index], match)),
   );
 
+// Quadrilaterals of every sort, on one base, to try a claim on.
+const SPECIMENS = [
+  [5, 5, 0, 5],
+  [5, 2, 0, 2],
+  [8, 4, 3, 4],
+  [6, 2, 1, 2],
+  [3, 2, 0, 2],
+  [4, 3, 1, 2],
+].map((top) => [[0, 0], [5, 0], top.slice(0, 2), top.slice(2)]);
+
+function howOften({ match: [, family, name, features] }) {
+  const verdicts = SPECIMENS.filter((points) => isA(family, points)).map((points) =>
+    name ? isA(name, points) : has(features, points),
+  );
+  if (verdicts.every(Boolean)) return 'always';
+  return verdicts.some(Boolean) ? 'sometimes' : 'never';
+}
+
 export default [
+  onPrompt(/^When \w+ a (\w+) (?:also a (\w+)|have (.+))\?/, howOften),
   onShapes(/How many (side|corner|angle)s (does it have|in all)/, (shapes) => shapes.flat().length),
   onShapes(/does A have than B/, ([first, second]) => first.length - second.length),
   onShapes(/pairs of parallel sides does/, ([points]) => parallelPairs(points)),

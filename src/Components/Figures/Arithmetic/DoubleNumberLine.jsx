@@ -14,7 +14,7 @@ export default function DoubleNumberLine({ figure: { lines }, box }) {
   );
   const length = box.width - Math.max(ends, 24) - 14;
   const xs = lines[0].labels.map((_, index, all) => (length * index) / (all.length - 1));
-  const half = clamp((box.height - 110) / 6, 8, 22);
+  const half = clamp((box.height - 110) / 6, 7, 22);
   const marks = lines.map(({ name, labels }, index) => {
     const away = index ? DOWN : UP;
     const at = (x, distance) => along([x, 0], away, half + distance);

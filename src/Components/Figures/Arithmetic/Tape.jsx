@@ -65,7 +65,8 @@ function drawTapes({ rows, total }, { unit, height, font }) {
 
 export default function Tape({ figure, box }) {
   const texts = figure.rows.flatMap(({ parts }) => parts.map((part) => part.label));
-  const font = texts.filter(Boolean).length > 3 ? box.font : box.largeFont;
+  const roomyFont = figure.rows.length === 1 ? box.font + 4 : box.largeFont;
+  const font = texts.filter(Boolean).length > 3 || texts.length > 6 ? box.font : roomyFont;
   const longest = Math.max(...figure.rows.map(({ parts }) => sumOf(parts.map(sizeOf))));
   const least = Math.max(font, tallestLabel(texts, font)) + 6;
   const height = largestFitting({ ...box, width: Infinity }, [least, Math.max(least, 56)], (each) =>

@@ -4,17 +4,26 @@ import Canvas from '../parts/Canvas';
 import { icon } from '../parts/icons';
 import { labelBeside } from '../parts/label';
 import { cellAt, fitted, wrapped } from '../parts/layout';
-import { rectangle } from '../parts/marks';
+import { moved, rectangle } from '../parts/marks';
 import { colorInTurn, DASHED, pen } from '../parts/paint';
-import { DOWN } from '../parts/vectors';
+import { DOWN, LEFT } from '../parts/vectors';
 
 function columnsFor(count, { ringed, paired }) {
   if (paired) return Math.ceil(count / 2);
   return ringed ? Math.ceil(Math.sqrt(count)) : Math.min(count, 5);
 }
 
-function drawGroup(group, color, figure, cell, font) {
-  const { count, crossed = 0 } = group;
+const drawCounters = ({ count, crossed = 0, ...look }, columns, cell) =>
+  upTo(count).map((index) =>
+    icon(
+      { ...look, isCrossed: index >= count - crossed },
+      cellAt(index, columns, cell),
+      cell * 0.38,
+    ),
+  );
+
+function drawGroup(group, figure, cell, font) {
+  const { count } = group;
   const columns = Math.max(1, columnsFor(count, figure));
   const rows = Math.max(1, Math.ceil(count / columns));
   const rim = figure.ringed ? cell * 0.22 : 0;
@@ -29,24 +38,34 @@ function drawGroup(group, color, figure, cell, font) {
     figure.ringed
       ? plate({ ...pen(colors.mintEdge), fill: colors.card })
       : count === 0 && plate(DASHED),
-    upTo(count).map((index) =>
-      icon(
-        { icon: group.icon, color, isCrossed: index >= count - crossed },
-        cellAt(index, columns, cell),
-        cell * 0.38,
-      ),
-    ),
+    drawCounters(group, columns, cell),
     labelBeside(group.label, [((columns - 1) * cell) / 2, (rows - 0.5) * cell + rim], DOWN, font),
   ];
 }
 
+/** Small groups of different things lie in lines, one under another, so that they can be matched. */
+function liesInLines({ groups, ringed, paired }) {
+  const kinds = new Set(groups.map((group) => group.label ?? group.icon));
+  const isFew = groups.length <= 3 && groups.every(({ count }) => count >= 1 && count <= 10);
+  return !ringed && !paired && isFew && kinds.size > 1;
+}
+
+const drawLine = (group, index, cell, font) =>
+  moved(
+    [labelBeside(group.label, [-cell / 2, 0], LEFT, font), drawCounters(group, group.count, cell)],
+    [0, index * cell * 1.3],
+  );
+
 export default function Counters({ figure, box }) {
-  const colorOf = (group, index) => group.color ?? colorInTurn(figure.ringed ? 0 : index);
+  const groups = figure.groups.map((group, index) => ({
+    ...group,
+    color: group.color ?? colorInTurn(figure.ringed ? 0 : index),
+  }));
   const marks = fitted(box, [8, 54], (cell) => {
-    const groups = figure.groups.map((group, index) =>
-      drawGroup(group, colorOf(group, index), figure, cell, box.font),
-    );
-    return wrapped(groups, box.width, cell * (figure.ringed ? 0.35 : 0.8), true);
+    if (liesInLines(figure))
+      return groups.map((group, index) => drawLine(group, index, cell, box.largeFont));
+    const drawn = groups.map((group) => drawGroup(group, figure, cell, box.font));
+    return wrapped(drawn, box.width, cell * (figure.ringed ? 0.35 : 0.8), true);
   });
   return <Canvas marks={marks} box={box} />;
 }

@@ -2,7 +2,7 @@ import { sumOf, upTo } from '@tenleaf/rules/figures/reading';
 import { colors } from '@/theme';
 import { line, squareCorner } from '../parts/marks';
 import { AXIS, CUT, pen, solid, washed } from '../parts/paint';
-import { spotsAwayFrom, spotsBeside } from '../parts/placeLabels';
+import { spotsBeside } from '../parts/placeLabels';
 import {
   along,
   between,
@@ -67,7 +67,7 @@ export function polygonLabels({ points, label: name, sides: lengths = [], corner
   return [
     ...lengths.map((text, index) => ({
       text,
-      spots: [...spotsBeside(...sides[index]), ...spotsAwayFrom(...sides[index])],
+      spots: spotsBeside(...sides[index]),
     })),
     ...corners.map((text, index) => {
       const out = directionTo(ORIGIN, along(outward[index], outward.at(index - 1)));

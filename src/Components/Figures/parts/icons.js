@@ -4,9 +4,13 @@ import { circle, crossOut, polygon } from './marks';
 import { pen, solid, washed } from './paint';
 import { along, arcPoints, ORIGIN, polar } from './vectors';
 
+// Icons are small and many, so their curves make do with fewer points.
+const curve = (...arc) =>
+  arcPoints(...arc).filter((_, index, all) => index % 4 === 0 || index === all.length - 1);
+
 // Each outline fills a circle of radius 1, near enough, and its two halves match.
 const OUTLINES = {
-  circle: arcPoints(ORIGIN, 1, 90, 450),
+  circle: curve(ORIGIN, 1, 90, 450),
   square: upTo(4).map((corner) => polar(45 + corner * 90, 1.2)),
   triangle: [
     [0, -0.9],
@@ -21,14 +25,10 @@ const OUTLINES = {
   ],
   hexagon: upTo(6).map((corner) => polar(30 + corner * 60, 1.03)),
   star: upTo(10).map((corner) => polar(90 + corner * 36, corner % 2 ? 0.52 : 1.08, [0, 0.08])),
-  heart: [
-    ...arcPoints([0.5, -0.38], 0.5, -42, 180),
-    ...arcPoints([-0.5, -0.38], 0.5, 0, 222),
-    [0, 0.92],
-  ],
+  heart: [...curve([0.5, -0.38], 0.5, -42, 180), ...curve([-0.5, -0.38], 0.5, 0, 222), [0, 0.92]],
   leaf: [
-    ...arcPoints([-0.35, -0.12], 1, -66, 69),
-    ...arcPoints([0.35, -0.12], 1, 111, 246),
+    ...curve([-0.35, -0.12], 1, -66, 69),
+    ...curve([0.35, -0.12], 1, 111, 246),
     [-0.05, 1.15],
     [0.05, 1.15],
   ].map(([x, y]) => [(x - y) * 0.78, (x + y) * 0.78]),
