@@ -23,7 +23,7 @@ const placeValue = [
   onPrompt(/^In ([\d.]+), the first (\d)/, ({ match: [, number, digit] }) =>
     placeAt(number, number.indexOf(digit)).div(placeAt(number, number.lastIndexOf(digit))),
   ),
-  onFigure('table', /of each place value/, ({ figure: { header, rows } }) =>
+  onFigure('table', /The chart counts/, ({ figure: { header, rows } }) =>
     addAll(header.map((place, index) => evaluate(place).mul(rows[0][index]))),
   ),
   onFigure('table', /missing result/, ({ figure }) => evaluate(figure.rows.at(-1)[0])),
@@ -51,7 +51,7 @@ const factorsAndMultiples = [
   onPrompt(/greatest common factor|as many matching/, ({ numbers: [one, other] }) =>
     one.gcd(other),
   ),
-  onPrompt(/least common multiple|How soon|fewest cups/, ({ numbers: [one, other] }) =>
+  onPrompt(/least common multiple|How soon|least number of cups/, ({ numbers: [one, other] }) =>
     one.lcm(other),
   ),
   onFigure('tape', /blocks/, ({ figure: { rows } }) =>

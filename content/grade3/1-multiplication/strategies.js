@@ -36,7 +36,8 @@ function missingPart(random, difficulty) {
     answer: asksForProduct ? rows * rest : rest,
     steps: [
       `${columns} is split into ${first} and another part: ${minusFact(columns, first)}.`,
-      `Both parts are multiplied by ${rows}, so the other one is ${timesFact(rows, rest)}.`,
+      `Both parts are multiplied by ${rows}, so the other one is ${rows} × ${rest}.`,
+      `The missing number is ${asksForProduct ? timesFact(rows, rest) : rest}.`,
     ],
     mistakes: { equalsMeansResult: rows * columns, multipliesOnePart: rest },
   };

@@ -103,7 +103,7 @@ function pickThePicture(random, difficulty) {
     shapes(shape, [{ parts, filled: asksForEmpty ? parts - some : some }]);
   if (top * 2 === bottom || top + bottom > 12) return null;
   return {
-    prompt: `Which ${shape} has ${top}/${bottom} of its parts ${state}?`,
+    prompt: `Which ${shape} has ${top}/${bottom} of its area ${state}?`,
     answer: showing(top, bottom),
     tiles: [showing(top, bottom - 1)],
     steps: [

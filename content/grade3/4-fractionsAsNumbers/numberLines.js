@@ -57,7 +57,7 @@ function routeStory(random, difficulty) {
   if (top < 1 || top >= bottom) return null;
   const [route, markers, goes] = random.pick(ROUTES);
   const who = random.person();
-  const then = level(difficulty, '', `, then ${turn} more`, `, then ${-turn} back`);
+  const then = level(difficulty, '', `, then ${turn} more`, `, then turns and goes ${-turn} back`);
   const moves = `${out} ${turn > 0 ? '+' : '−'} ${Math.abs(turn)}`;
   const solution = nameTheParts(
     fraction(top, bottom),

@@ -33,6 +33,7 @@ function balancePuzzle(random, difficulty) {
 function findTheLetter(random, difficulty) {
   const [groups, size] = drawFact(random, difficulty);
   const extra = random.int(2, 6 * difficulty);
+  if (size === groups || size === extra) return null;
   return {
     prompt: `What is n?\n(${groups} × n) + ${extra} = ${groups * size + extra}`,
     ...undoTwoSteps(groups, size, extra),

@@ -21,7 +21,7 @@ function repackStory(random, difficulty) {
   const fruit = plural(random.thing('fruit'));
   return {
     story: true,
-    prompt: `A farmer picks ${baskets} baskets of ${size} ${fruit}, then repacks them in bags of ${bagSize}. How many full bags are there?`,
+    prompt: `A farmer fills ${baskets} baskets with ${size} ${fruit} each, then repacks the ${fruit} in bags of ${bagSize}. How many full bags are there?`,
     answer: bags,
     steps: [
       `Count the ${fruit}: ${timesFact(baskets, size)}.`,

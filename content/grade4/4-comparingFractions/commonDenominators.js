@@ -38,6 +38,7 @@ function renameToCompare(random, difficulty) {
   const { numbers: [first, second] = [], picture } = unlikeFractions(random, difficulty, 2) ?? {};
   if (!first || first.bottom % second.bottom === 0 || first.value.equals(second.value)) return null;
   const twin = renamed(first, lcm(first.bottom, second.bottom));
+  if ([first.bottom, second.bottom].includes(twin.top)) return null;
   const factor = twin.bottom / first.bottom;
   return {
     prompt: `Get ready to compare ${first} with ${second}.\n${first} = ?/${twin.bottom}`,

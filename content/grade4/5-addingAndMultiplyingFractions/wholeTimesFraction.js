@@ -42,6 +42,7 @@ const countUnitFractions = posing(({ first: times, second: part, picture }, { di
 });
 
 const missingMultiplier = posing(({ first: times, second: part }, { difficulty }) => {
+  if (difficulty > 1 && part.top === 1) return null;
   const pieces = times.whole * part.top;
   const total = (difficulty === 3 ? withWholesOut : fraction)(pieces, part.bottom);
   return {

@@ -115,14 +115,15 @@ const logged = [
 const readTheLog = posing((working, { random }) => {
   const [unit, did] = random.pick(LOGS);
   const days = ['Monday', 'Tuesday', 'Friday'];
-  const [one, other] = random.sample(days, 2);
+  const asked = days.toSpliced(random.int(0, 2), 1);
+  const [one, other] = working.sign === '+' ? asked : random.shuffle(asked);
   const entries = { [one]: working.first, [other]: working.second };
   const spare = mixedNumbers([2, 3, 4], 0, 2)(random);
   const who = random.person();
   const question =
     working.sign === '+'
-      ? `How many on ${one} and ${other} together?`
-      : `How many more on ${one} than on ${other}?`;
+      ? `How many ${plural(unit)} on ${one} and ${other} together?`
+      : `How many more ${plural(unit)} on ${one} than on ${other}?`;
   return {
     story: true,
     prompt: `${who} lists the ${plural(unit)} ${who.they} ${did}. ${question}`,

@@ -55,7 +55,7 @@ export const BATCHES = [
     reason: 'Multiply the amount for one by how many there are',
     scenes: [
       ['gram', 'Each pebble weighs {A}. What do {b} of them weigh?'],
-      ['centimeter', 'Each step of a tiny robot is {A}. How far are {b} steps?'],
+      ['centimeter', 'Each step of a tiny robot is {A}. How far does it go in {b} steps?'],
       ['liter', 'Each stroke of a pump moves {A} of water. How much do {b} strokes move?'],
     ],
   },

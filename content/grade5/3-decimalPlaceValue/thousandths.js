@@ -64,7 +64,7 @@ function readTheChart(random, difficulty) {
   const total = shortest(sum(amounts.map((amount, places) => amount * 10 ** (3 - places))), 3);
   const [ones, ...rest] = amounts;
   return {
-    prompt: 'The chart shows how many there are of each place value. What number do they make?',
+    prompt: 'The chart counts ones, tenths, hundredths and thousandths. What number do they make?',
     figure: placeChart(amounts, 3),
     answer: `${total}`,
     keys: DECIMAL_PAD,

@@ -30,7 +30,7 @@ const products = pairs(
 );
 
 const filledPartOfTape = posing(({ first, second, picture }) => ({
-  prompt: 'The parts of the tape are equal. What length is filled in?',
+  prompt: 'The parts of the tape are equal. How long is the piece that is filled in?',
   figure: picture,
   lead: `${first.top} of the ${first.bottom} parts ${agree(first.top, 'is', 'are')} filled in, so find ${first} × ${second}.`,
 }));

@@ -90,8 +90,11 @@ function chooseTheNumerator(random, difficulty) {
 
 const RESIZED = [
   ['inch', 'A photo is {B} wide. {who} prints it {a} times as wide. How wide is the print?'],
-  ['foot', '{who} throws a ball {B}. {friend} throws it {a} times as far. How far is that?'],
-  ['cup', 'A soup takes {B} of water. {who} makes {a} times as much. How much water is that?'],
+  [
+    'foot',
+    '{who} throws a ball {B}. {friend} throws it {a} times as far. How far does {friend} throw it?',
+  ],
+  ['cup', 'A soup takes {B} of water. A stew takes {a} times as much. How many cups is that?'],
 ];
 
 function resizeStory(random, difficulty) {

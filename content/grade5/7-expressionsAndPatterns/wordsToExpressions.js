@@ -129,8 +129,9 @@ function expressionStory(random, difficulty) {
 function timesAsLarge(random, difficulty) {
   const [least, most] = level(difficulty, [11, 49], [120, 899], [1200, 8999]);
   const inside = [1, 2].map(() => num(random.int(least, most))).join(' + ');
-  const times = random.int(2, level(difficulty, 3, 9, 5));
-  const base = difficulty === 3 ? random.int(2, 4) : 1;
+  const times = random.int(2, level(difficulty, 3, 5, 9));
+  const base = level(difficulty, 1, 2, random.int(3, 6));
+  if (times === base) return null;
   const larger = `${times * base} × (${inside})`;
   const smaller = base > 1 ? `${base} × (${inside})` : inside;
   return {

@@ -53,7 +53,7 @@ function surveyStory(random, difficulty) {
     prompt: `${share.whole} students say how they get to school. How many go by ${ways[0].toLowerCase()}?`,
     figure: {
       type: 'table',
-      header: ['Way', 'Share'],
+      header: ['Goes by', 'Students'],
       rows: random.shuffle(percents.map((percent, index) => [ways[index], `${percent}%`])),
     },
     ...findPart(share),

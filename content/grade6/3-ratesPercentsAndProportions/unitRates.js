@@ -114,7 +114,7 @@ function bestBuy(random, difficulty) {
         (name, index) =>
           `${name}: ${dollars(prices[index])} ÷ ${sizes[index]} = ${dollars(each[index])}.`,
       ),
-      `The lowest price for one is ${dollars(lowest)}.`,
+      `The lowest price for one is ${dollars(lowest)}, in the ${choices[each.indexOf(lowest)].toLowerCase()} box.`,
     ],
     mistakes: { comparesTotalsOnly: ['Small', 'Large'] },
   };

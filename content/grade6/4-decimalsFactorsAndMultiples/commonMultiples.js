@@ -46,7 +46,7 @@ const CYCLES = [
   ],
   [
     null,
-    'Cups come in packs of {a} and lids in packs of {b}. {who} buys as many cups as lids. What is the fewest cups {they} can buy?',
+    'Cups come in packs of {a} and lids in packs of {b}. {who} buys as many cups as lids. What is the least number of cups {they} can buy?',
     'cup',
   ],
 ];
@@ -64,7 +64,7 @@ const rowsOfBlocks = kind((drawn) => {
   if (drawn.multiple === longer) return null;
   const row = (length) => ({ parts: Array(2).fill(tapePart(length)) });
   return {
-    prompt: 'Add matching blocks to each row. What is the shortest length that both rows can have?',
+    prompt: 'Each row keeps repeating its own blocks. At what length do their ends first line up?',
     figure: { type: 'tape', rows: drawn.numbers.map(row) },
     ...findLeast(drawn, `The rows end on multiples of ${shorter} and of ${longer}.`),
   };

@@ -151,7 +151,7 @@ function nameThePart(random, difficulty) {
     answer: coefficient,
     steps: [
       'A coefficient is the number that multiplies a letter.',
-      `The term ${terms[0]} means ${coefficient} × x.`,
+      `The term ${terms[0]} means ${coefficient} × x, so the coefficient is ${coefficient}.`,
     ],
     mistakes: { mixesExpressionParts: constant, forgetsLoneLetter: difficulty === 3 && '0' },
   };

@@ -86,6 +86,8 @@ const extremeStory = (sizeAt, present) => (draw, scenes) => (random, difficulty)
   const lineup = drawDistinct(draw, random, difficulty, sizeAt(difficulty));
   const [unit, text, most, least] = random.pick(scenes);
   if (!lineup || !suitsUnit(unit, lineup.numbers)) return null;
+  // Nobody reads for 4/4 of an hour.
+  if (lineup.numbers.some(({ value }) => value.d === 1n)) return null;
   const wantsMost = random.chance();
   const scene = [unit, text.replace('{which}', wantsMost ? most : least)];
   return {

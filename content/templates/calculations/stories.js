@@ -1,4 +1,4 @@
-import { count, money, num, plural } from '../../kit/index.js';
+import { count, exact, money, num, plural } from '../../kit/index.js';
 import { expressionOf, posing } from './draws.js';
 
 const LONGEST_BESIDE_FIGURE = 90;
@@ -60,22 +60,30 @@ export function tell(random, [unit, text, answerUnit = unit], numbers, hasAside 
   return { story: true, prompt, unit: answerUnit && shortUnit(answerUnit) };
 }
 
+/** Without this, a child could fairly round 2 1/2 bags up to 3 or down to 2. */
+const askForThePart = ([, , counted], answer) =>
+  counted && exact(answer).d > 1n ? ` Do not round to whole ${plural(counted)}.` : '';
+
 const plotFor = (random, plots, { sign }) => random.pick(plots.filter((it) => it.sign === sign));
 
 /**
  * Takes a draw and its plots, at least one for each sign drawn. A plot is `{ sign, reason, scenes }`,
- * and may turn down a working with `suits` or replace its picture with `pictureOf`.
+ * and may turn down a working with `suits`, write it another way with `rework` or replace its
+ * picture with `pictureOf`.
  */
-export const story = posing((working, { random, difficulty, options: plots }) => {
-  const { reason, scenes, suits, pictureOf } = plotFor(random, plots, working);
+export const story = posing((drawn, { random, difficulty, options: plots }) => {
+  const { reason, scenes, suits, rework, pictureOf } = plotFor(random, plots, drawn);
+  const working = rework?.(drawn) ?? drawn;
   const scene = random.pick(scenes);
   const numbers = [working.first, working.second];
   if (suits?.(working) === false || !suitsUnit(scene[0], numbers)) return null;
   const told = tell(random, scene, numbers, difficulty > 1 && random.chance(0.6));
+  const prompt = told.prompt + askForThePart(scene, working.answer);
   return {
-    ...withPicture(told, pictureOf?.(working) ?? working.picture, difficulty),
+    ...withPicture({ ...told, prompt }, pictureOf?.(working) ?? working.picture, difficulty),
     answer: keyIn(told.unit, working.answer),
-    lead: `${reason}: ${expressionOf(working)}.`,
+    steps: [`${reason}: ${expressionOf(working)}.`, ...working.steps],
+    mistakes: working.mistakes,
   };
 });
 

@@ -53,7 +53,12 @@ export const RIVALS = [
     'longest',
     'shortest',
   ],
-  ['kilogram', 'Three bags weigh {a}, {b} and {C}. What is the {which} mass?', 'greatest', 'least'],
+  [
+    'kilogram',
+    'Three bags weigh {a}, {b} and {C}. What is the {which} weight?',
+    'greatest',
+    'least',
+  ],
   ['liter', 'Three jugs hold {a}, {b} and {C}. What is the {which} amount?', 'greatest', 'least'],
   [
     'mile',
@@ -72,7 +77,7 @@ export const RECORDS = [
   ],
   [
     'kilogram',
-    'The table shows each child’s pumpkin, in kilograms. What is the {which} mass?',
+    'The table shows what each pumpkin weighs, in kilograms. What is the {which} weight?',
     'greatest',
     'least',
   ],

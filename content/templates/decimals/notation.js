@@ -52,7 +52,7 @@ export const readTheGrids = (draw) => (random, difficulty) => {
   if (!figure) return null;
   const partSize = `A square has ${number.scale} equal parts, so each is 1 ${decimalPlace(number.places, 1)}.`;
   if (difficulty < 3) {
-    const prompt = 'A big square is 1 whole. What decimal is filled in?';
+    const prompt = 'A big square is 1 whole. How much is filled in? Use a decimal.';
     return { prompt, figure, ...writeDecimal(number, partSize) };
   }
   const missing = decimal(number.scale - number.tail, number.places);

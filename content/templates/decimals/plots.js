@@ -1,4 +1,10 @@
 // Stories for decimal arithmetic. templates/calculations/stories.js explains the placeholders.
+import { decimalDifference, decimalSum } from './arithmetic.js';
+import { padded } from './written.js';
+
+// A price is shown as $4.60, so its steps and mistakes must not start from 4.6.
+const asPrices = ({ first, second }) =>
+  [first, second].map((amount) => (amount.places ? padded(amount, 2) : amount));
 
 export const JOINING = {
   sign: '+',
@@ -6,10 +12,10 @@ export const JOINING = {
   scenes: [
     [
       'kilometer',
-      '{who} rides {A}[, rests for {n} minutes] and then rides {B} more. How far in all?',
+      '{who} bikes {A}[, rests for {n} minutes] and then walks {B}. How far is that in all?',
     ],
     ['liter', 'A tub has {A} of water. Rain adds {B}[ in {n} days]. How much is that in all?'],
-    ['kilogram', 'One box weighs {A} and another {B}. What is that in all?'],
+    ['kilogram', 'One box weighs {A} and another {B}. What do they weigh in all?'],
     [
       'meter',
       'A plumber joins pipes of {A} and {B}.[ It takes {n} minutes.] What length is that in all?',
@@ -20,6 +26,7 @@ export const JOINING = {
 export const BUYING_TWO = {
   sign: '+',
   reason: 'Add the two amounts of money',
+  rework: (working) => decimalSum(...asPrices(working)),
   scenes: [
     ['dollar', '{who} spends {A} on beads and {B} on yarn. What is the cost in all?'],
     ['dollar', '{who} has {A} and saves {B} more[ in {n} days]. How much is that in all?'],
@@ -40,6 +47,7 @@ export const FINDING_THE_GAP = {
 export const SPENDING = {
   sign: '−',
   reason: 'Subtract the smaller amount of money from the larger',
+  rework: (working) => decimalDifference(...asPrices(working)),
   scenes: [
     ['dollar', '{who} has {A} and spends {B}[ on {n} beads]. How much is left?'],
     ['dollar', '{who} has saved {B} and needs {A}. How much more must {they} save?'],
@@ -52,21 +60,24 @@ export const REPEATING = {
   scenes: [
     ['liter', 'Each jug holds {B}.[ Filling them takes {n} minutes.] How much do {a} jugs hold?'],
     ['dollar', 'Each pack of stickers costs {B}. What do {a} packs cost?'],
-    ['kilometer', 'Each lap of a lake is {B}.[ It passes {n} trees.] How far are {a} laps?'],
+    [
+      'kilometer',
+      'Each lap of a lake is {B}. {who} bikes {a} laps[ and passes {n} trees]. How far does {they} bike?',
+    ],
     ['kilogram', 'Each bag of rice weighs {B}. What do {a} bags weigh?'],
   ],
 };
 
 export const AT_A_RATE = {
   sign: '×',
-  reason: 'Multiply the amount by how many times it is taken',
+  reason: 'You need that many times the amount, so multiply',
   suits: ({ second }) => second.places < 3,
   scenes: [
     ['kilogram', 'Each meter of chain weighs {B}. What does a chain {a} meters long weigh?'],
     ['liter', 'A pipe leaks {B} each hour. How much does it leak in {a} hours?'],
     [
       'kilometer',
-      '{who} bikes {B}[ and passes {n} trees]. {friend} bikes {a} times as far. How far is that?',
+      '{who} bikes {B}[ and passes {n} trees]. {friend} bikes {a} times as far. How far does {friend} bike?',
     ],
     ['meter', 'A tree is {B} tall. Its shadow is {a} times as long. How long is the shadow?'],
   ],
@@ -91,12 +102,16 @@ export const FITTING_IN = {
   reason: 'Divide the total by the size of one',
   suits: ({ result }) => result.places < 2,
   scenes: [
-    ['liter', 'One bottle holds {B}. Exactly how many bottles make {A}?', 'bottle'],
-    ['kilometer', 'One lap is {B}.[ It passes {n} trees.] Exactly how many laps make {A}?', 'lap'],
-    ['meter', 'A wall is {A} long. One panel is {B}. Exactly how many panels long is it?', 'panel'],
+    ['liter', 'One bottle holds {B}. How many bottles make {A}?', 'bottle'],
+    ['kilometer', 'One lap is {B}[ and passes {n} trees]. How many laps make {A}?', 'lap'],
+    [
+      'meter',
+      'A wall is {A} long. One panel is {B} long. How many panels fit along the wall?',
+      'panel',
+    ],
     [
       'kilogram',
-      'A zoo needs {A} of feed[ in {n} days]. One bag holds {B}. Exactly how many bags is that?',
+      'A zoo needs {A} of feed[ in {n} days]. One bag holds {B}. How many bags is that?',
       'bag',
     ],
   ],

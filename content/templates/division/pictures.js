@@ -19,7 +19,7 @@ const dividePicture = (ask) => (draw) => (random, difficulty) => {
   const icon = pickIcon(random);
   return {
     prompt: removed
-      ? `Take ${removed} from these ${total}. ${ask('the rest', divisor)}`
+      ? `Take ${removed} of the ${total} ${plural(icon)} away. ${ask('the rest', divisor)}`
       : ask(`${total} ${plural(icon)}`, divisor),
     figure: looseCounters(total, icon),
     answer: quotient,
@@ -37,7 +37,7 @@ const dividePicture = (ask) => (draw) => (random, difficulty) => {
 };
 
 export const sharePicture = dividePicture(
-  (things, groups) => `Put ${things} into ${groups} equal groups. How many are in each group?`,
+  (things, groups) => `Put ${things} into ${groups} equal groups. How many are in each?`,
 );
 
 export const groupPicture = dividePicture(

@@ -9,6 +9,8 @@ import { divisionFigure } from './written.js';
 const withRemainder = (write) => (draw) => (random, difficulty) => {
   const [divisor, quotient] = draw(random, difficulty);
   const remainder = random.int(1, divisor - 1);
+  // A child who mixes the two up would be marked right.
+  if (remainder === quotient) return null;
   const dividend = divisor * quotient + remainder;
   const working = howToFindRemainder(divisor, quotient, remainder);
   return write({ dividend, divisor, quotient, remainder, working }, random, difficulty);

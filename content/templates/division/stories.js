@@ -9,6 +9,7 @@ const packingStory = (sizeOf, ask) => (draw) => (random, difficulty) => {
   const packed = divisor * quotient;
   const kept = difficulty === 3 ? random.int(2, 3 * divisor) : 0;
   const minutes = unneededMinutes(random, difficulty, packed);
+  if ([divisor, quotient].includes(minutes)) return null;
   const total = packed + kept;
   const scene = packScene(random, sizeOf({ divisor, quotient }), total);
   const [packing, question] = ask(scene, divisor);

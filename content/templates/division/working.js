@@ -41,7 +41,8 @@ export function longDivisionSteps(dividend, divisor) {
     const fits = Math.floor(part / divisor);
     left = part % divisor;
     if (!fits && !steps.length) continue;
-    const start = steps.length ? `Bring down ${digit} to make ${part}.` : `Start with ${part}.`;
+    const broughtDown = `Bring down ${digit}${part > digit ? ` to make ${part}` : ''}.`;
+    const start = steps.length ? broughtDown : `Start with ${part}.`;
     steps.push(
       fits
         ? `${start} ${timesFact(divisor, fits)}, so write ${fits}. ${minusFact(part, part - left)}.`

@@ -26,9 +26,13 @@ export const longQuotient = (draw) => (random, difficulty) => ({
 
 export const fixQuotient = (draw) => (random, difficulty) => {
   const [divisor, quotient] = draw(random, difficulty);
-  const wrong = Object.values(quotientMistakes(divisor, quotient))
-    .flat()
-    .find((value) => value && value !== quotient);
+  const { dropsZeroInQuotient, dropsWhatIsLeft } = quotientMistakes(divisor, quotient);
+  // The slip varies in size and direction, so the wrong quotient is no clue to the right one.
+  const nearMiss = quotient + random.pick([-10, -2, -1, 1, 2, 10]);
+  const wrong = [dropsZeroInQuotient, dropsWhatIsLeft, nearMiss].find(
+    (value) => value > 0 && value !== quotient,
+  );
+  if (!wrong) return null;
   return {
     prompt: `${random.person()} made a mistake here. What is the correct quotient?`,
     ...workedDivision(divisor, quotient, wrong),
@@ -40,7 +44,7 @@ export const areaQuotient = (draw) => (random, difficulty) => {
   const parts = placeParts(quotient);
   if (parts.length < 2) return null;
   return {
-    prompt: `Divide each part, then add.\n${num(divisor * quotient)} ÷ ${divisor} = ?`,
+    prompt: `Divide each box by ${divisor}, then add along the top.\n${num(divisor * quotient)} ÷ ${divisor} = ?`,
     figure: {
       type: 'areaModel',
       rows: [divisor],
@@ -49,7 +53,7 @@ export const areaQuotient = (draw) => (random, difficulty) => {
     },
     answer: quotient,
     steps: [
-      `Divide each part: ${parts.map((part) => divideFact(part * divisor, divisor)).join('; ')}.`,
+      `Divide each box: ${parts.map((part) => divideFact(part * divisor, divisor)).join('; ')}.`,
       `Add along the top: ${sumFact(...parts)}.`,
     ],
     mistakes: { stopsAfterOneStep: parts, ...quotientMistakes(divisor, quotient) },

@@ -98,7 +98,7 @@ export const RIVALS = [
   ],
   [
     'yard',
-    'Three ribbons are {A}, {B} and {C}. What is the {which} length?',
+    'Three ribbons are {A}, {B} and {C} long. What is the {which} length?',
     'longest',
     'shortest',
   ],
@@ -131,7 +131,7 @@ export const RECORDS = [
   ],
   [
     'inch',
-    'The table shows each child’s bean sprout, in inches. What is the {which} length?',
+    'The table shows how many inches long each bean sprout is. What is the {which} length?',
     'longest',
     'shortest',
   ],

@@ -51,7 +51,10 @@ export const REPEATING = {
   sign: '×',
   reason: 'The same amount repeats, so multiply',
   scenes: [
-    ['mile', 'Each lap of a park is {B}.[ It has {n} trees.] How far are {a} laps?'],
+    [
+      'mile',
+      'Each lap of a park is {B}. {who} bikes {a} laps[ and passes {n} trees]. How far does {they} bike?',
+    ],
     [
       'cup',
       'Each batch takes {B} of milk[ and bakes for {n} minutes]. How much milk is in {a} batches?',
@@ -88,11 +91,17 @@ export const TAKING_A_PART = {
 
 export const SCALING = {
   sign: '×',
-  reason: 'The new amount is a number of times the known one',
+  reason: 'The story says how many times as much, so multiply',
   scenes: [
     ['mile', '{who} bikes {B}. {friend} bikes {a} times as far. How far does {friend} bike?'],
-    ['pound', 'A red box weighs {B}. A blue one is {a} times as heavy. What does it weigh?'],
-    ['inch', 'A plant was {B} tall[ {n} days ago]. Now it is {a} times as tall. How tall is it?'],
+    [
+      'pound',
+      'A red box weighs {B}. A blue one is {a} times as heavy. What does the blue box weigh?',
+    ],
+    [
+      'inch',
+      'A plant was {B} tall[ {n} days ago]. Now it is {a} times as tall. How tall is it now?',
+    ],
     ['foot', 'A pole is {B} tall. Its shadow is {a} times as long. How long is the shadow?'],
   ],
 };
@@ -103,19 +112,19 @@ export const FITTING_IN = {
   // “2 1/4 laps” makes sense, where “9/56 of a lap” does not.
   suits: ({ result }) => result.whole > 0 && result.bottom <= 6,
   scenes: [
-    ['cup', 'One scoop is {B}. Exactly how many scoops make {A}?', 'scoop'],
-    [
-      'mile',
-      'One lap of a park is {B}.[ It passes {n} trees.] Exactly how many laps make {A}?',
-      'lap',
-    ],
-    ['gallon', 'One jug holds {B}. Exactly how many jugs of water make {A}?', 'jug'],
+    ['cup', 'One scoop is {B}. How many scoops make {A}?', 'scoop'],
+    ['mile', 'One lap of a park is {B}[ and passes {n} trees]. How many laps make {A}?', 'lap'],
+    ['gallon', 'One jug holds {B}. How many jugs of water make {A}?', 'jug'],
     [
       'pound',
-      '{who} needs {A} of clay[ in {n} days]. One block is {B}. Exactly how many blocks is that?',
+      '{who} needs {A} of clay[ in {n} days]. One block weighs {B}. How many blocks is that?',
       'block',
     ],
-    ['yard', 'A shelf is {A} long. One tile is {B}. Exactly how many tiles long is it?', 'tile'],
+    [
+      'yard',
+      'A shelf is {A} long. One tile is {B} long. How many tiles fit along the shelf?',
+      'tile',
+    ],
   ],
 };
 
@@ -140,7 +149,7 @@ export const SHARING = {
 
 export const FINDING_THE_WHOLE = {
   sign: '÷',
-  reason: 'Divide the amount by the fraction that it stands for',
+  reason: 'You know a part and need the whole, so divide',
   suits: ({ result }) => result.bottom <= 12,
   pictureOf: ({ first, second }) => twoTapes([second.top, first], [second.bottom, '?']),
   scenes: [

@@ -40,9 +40,9 @@ export const equalProducts = (draw) => (random, difficulty) => {
   const missing = total / known;
   const isTurnedAround = known === one || known === other;
   if (total % known || missing > 12 || missing < 2 || one === other) return null;
-  if (difficulty === 3 && (isTurnedAround || total < 18)) return null;
+  if ((difficulty > 1 && isTurnedAround) || (difficulty === 3 && total < 18)) return null;
   return {
-    prompt: `${one} × ${other} = ${known === other ? `${known} × ?` : `? × ${known}`}`,
+    prompt: `${one} × ${other} = ? × ${known}`,
     figure: difficulty === 1 && { type: 'array', rows: one, columns: other },
     answer: missing,
     steps: isTurnedAround

@@ -4,7 +4,7 @@ import { num, plural } from '../../kit/index.js';
 // `holds` keeps a story sensible: no tray of 2,000 muffins, and no truck with 3 bricks.
 const PACKS = [
   { owner: 'A farm', holder: 'bag', item: 'apple', holds: [2, 20] },
-  { owner: 'A florist', holder: 'vase', item: 'rose', holds: [2, 24] },
+  { owner: 'A flower shop', holder: 'vase', item: 'rose', holds: [2, 24] },
   { owner: 'A bakery', holder: 'tray', item: 'muffin', holds: [2, 48], at: 'on' },
   { owner: 'A library', holder: 'shelf', item: 'book', holds: [4, 70], at: 'on' },
   { owner: 'A school', holder: 'box', item: 'crayon', holds: [4, 99] },

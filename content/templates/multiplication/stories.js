@@ -2,12 +2,15 @@ import { count, num, plural } from '../../kit/index.js';
 import { packScene, priceList, rowScene, unneededMinutes } from './scenes.js';
 import { howToMultiply, minusFact, productMistakes, sumFact, timesFact } from './working.js';
 
+const addingWorksToo = (groups, size) => groups + size === groups * size;
+
 /** Difficulty 2 may carry a number that is not needed, and difficulty 3 takes a second step. */
 export const groupsStory =
   (draw, explain = howToMultiply) =>
   (random, difficulty) => {
     const [groups, size] = draw(random, difficulty);
     const total = groups * size;
+    if (addingWorksToo(groups, size)) return null;
     const { owner, They, holders, items, at } = packScene(random, size, total);
     const start = `${owner} has ${groups} ${holders} with ${num(size)} ${items} ${at} each.`;
     const steps = [`There are ${groups} groups of ${num(size)}.`, explain(groups, size)];
@@ -22,9 +25,10 @@ export const groupsStory =
       };
     }
     const minutes = unneededMinutes(random, difficulty, total);
+    if ([groups, size, total].includes(minutes)) return null;
     return {
       story: true,
-      prompt: `${start}${minutes ? ` It took ${minutes} minutes to fill them.` : ''} How many ${items} are there in all?`,
+      prompt: `${start}${minutes ? ` It took ${minutes} minutes to get them ready.` : ''} How many ${items} are there in all?`,
       answer: total,
       steps: [minutes && `The ${minutes} minutes do not change how many there are.`, ...steps],
       mistakes: {
@@ -40,6 +44,7 @@ export const rowsStory =
   (random, difficulty) => {
     const [rows, size] = draw(random, difficulty);
     const total = rows * size;
+    if (addingWorksToo(rows, size)) return null;
     const { place, items } = rowScene(random, Math.max(rows, size));
     const extra = difficulty === 3 ? random.int(2, size - 1) : 0;
     const lastRow = extra ? ` It also has one short row of ${num(extra)}.` : '';

@@ -37,7 +37,7 @@ function tableFactWorking(groups, size) {
 export function howToMultiply(groups, size) {
   if (isTableFact(groups, size)) return tableFactWorking(groups, size);
   const product = `${num(groups)} × ${num(size)}`;
-  if (isRoundFact(groups, size)) {
+  if (isRoundFact(groups, size) || (groups > 10 && withoutZeros(groups) < 10)) {
     const [one, other] = [groups, size].map(withoutZeros);
     return `${timesFact(one, other)}, so ${product} = ${timesFact(one * other, (groups * size) / (one * other))}.`;
   }

@@ -27,7 +27,7 @@ export default [
   ),
   onPrompt(/^Type the (greatest|least)/, ({ numbers, match }) => extremeOf(numbers, match[1])),
   onPrompt(
-    /What is the (\w+) (?:distance|length|weight|mass|amount|time)\?/,
+    /What is the (\w+) (?:distance|length|weight|amount|time)\?/,
     ({ figure, numbers, match }) => {
       const shown = numbers.length ? numbers.slice(0, 3) : numbersIn(figure.rows[0].join(', '));
       return extremeOf(shown, match[1]);

@@ -28,7 +28,7 @@ const oneStep = [
   onPrompt(/How much .*is left/, ({ numbers: [start, ...used] }) => start.sub(addAll(used))),
   byFormula(/How much (?:more|farther|heavier|longer|did it grow)/, '|a − b|'),
   byFormula(/in all\?|at first\?/, 'a + b'),
-  dividedBy(`One [a-z ]+ (${NUMBER}).* Exactly how many`),
+  dividedBy(`One [a-z ]+ (${NUMBER}).* How many`),
   dividedBy(`(?:into|among) (${NUMBER}) .* each|(${NUMBER}) friends .* equally`),
   byFormula(/(?:a|the) whole (?:hour|fence|tank|trail)/, 'a ÷ b'),
   byFormula(
@@ -39,7 +39,7 @@ const oneStep = [
 
 const readTheLog = onFigure(
   'table',
-  /many (more )?on (\w+) (?:and|than on) (\w+)/,
+  /many (more )?\w+ on (\w+) (?:and|than on) (\w+)/,
   ({ figure, match }) => {
     const [one, other] = match.slice(2).map((day) => figure.rows[0][figure.header.indexOf(day)]);
     return evaluate(`${one} ${match[1] ? '−' : '+'} ${other}`);
