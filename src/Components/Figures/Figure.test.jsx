@@ -85,6 +85,14 @@ test('a quotient stands over the places of its dividend', () => {
   expect(written('8').x).toBeCloseTo(written('4').x);
 });
 
+test('a clock keeps its whole dial in a low box, and is plainer only in a tile', () => {
+  const clock = { type: 'clock', hour: 4, minute: 53 };
+  draw(clock, { maxHeight: 96 });
+  expect(drawn(Text)).toHaveLength(12);
+  draw(clock, { maxWidth: 140, maxHeight: 96 });
+  expect(drawn(Text).map(({ children }) => children)).toEqual(['3', '6', '9', '12']);
+});
+
 describe('a column sum', () => {
   const sum = { type: 'column', operator: '+', numbers: ['12', '3.45'] };
 

@@ -8,6 +8,7 @@ import { pen } from '../parts/paint';
 import { along, ORIGIN, polar } from '../parts/vectors';
 
 const SMALLEST_FULL_DIAL = 62;
+const WIDEST_TILE = 240;
 
 const onDial = (minutes, radius) => polar(90 - minutes * 6, radius);
 
@@ -57,9 +58,15 @@ function drawDigits({ hour, minute }, size) {
   ];
 }
 
+/** Only a tile's clock goes without its minute marks. Elsewhere it overflows a low box instead. */
+function dialRadius({ width, height }) {
+  const fitting = Math.min(width, height, 320) / 2 - 2;
+  return width > WIDEST_TILE ? Math.max(fitting, SMALLEST_FULL_DIAL) : fitting;
+}
+
 export default function Clock({ figure, box }) {
   const marks = figure.digital
     ? fitted(box, [fontSizes.body, 56], (size) => drawDigits(figure, size))
-    : drawDial(figure, Math.min(box.width, box.height, 320) / 2 - 2);
+    : drawDial(figure, dialRadius(box));
   return <Canvas marks={marks} box={box} />;
 }
