@@ -1,10 +1,12 @@
 import { object, string } from 'yup';
+import { EXPORT_FILE } from '@/Components/Account/ExportRow';
 import { FormScreen } from '@/Components/Account/FormScreen';
 import { SubmitButton } from '@/Components/Account/SubmitButton';
 import { Card, Field, ListRow, Notice, Text } from '@/Components/Common';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useServices } from '@/hooks/useServices';
 import { useSync } from '@/hooks/useSync';
+import { forgetSavedFile } from '@/services/saveFile';
 import { useAuthStore } from '@/stores/authStore';
 
 const WORD = 'DELETE';
@@ -16,14 +18,16 @@ export function DeleteAccount() {
   const { api, slotStore } = useServices();
   const sync = useSync();
   const signOutAfter = useAuthStore((auth) => auth.signOutAfter);
+
+  async function clearDevice() {
+    await sync.forgetFamily();
+    forgetSavedFile(EXPORT_FILE);
+  }
+
   const form = useServerForm({
     schema,
     defaultValues: { confirmation: '' },
-    send: () =>
-      signOutAfter(
-        api.deleteAccount().then(() => sync.forgetFamily()),
-        'deleted',
-      ),
+    send: () => signOutAfter(api.deleteAccount().then(clearDevice), 'deleted'),
   });
 
   return (

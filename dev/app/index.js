@@ -2,6 +2,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { lazy } from 'react';
 import { createApi } from '@/services/api/createApi';
 import { openDatabase } from '@/services/device/openDatabase';
 import { useAuthStore } from '@/stores/authStore';
@@ -27,4 +28,9 @@ const services = {
   slotStore: { ...slotStore, Controls: () => <StorePanel commands={commands} /> },
 };
 
-registerRootComponent(() => <App services={services} />);
+const Gallery = lazy(() => import('../gallery/Gallery'));
+const opensGallery = globalThis.location?.pathname === '/gallery';
+
+registerRootComponent(() =>
+  opensGallery ? <Gallery apiUrl={apiAddress()} /> : <App services={services} />,
+);

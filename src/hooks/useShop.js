@@ -1,7 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { countOf } from '@/utils/plural';
 import { useFamilyChanges } from './useFamilyChanges';
 import { useServices } from './useServices';
+
+const SHOPPING = { mutationKey: ['shop'] };
 
 const BOUGHT = { tone: 'mint', message: 'Thank you. Your new slot is ready.' };
 const NOTHING_TO_RESTORE = { message: 'The store has no purchases to restore.' };
@@ -14,6 +16,7 @@ const NOT_DELIVERED = {
 /** Buying and restoring. Each ends in `news` (a Notice's props) or an `error`. */
 export function useShop(onSlots) {
   const { slotStore } = useServices();
+  const queryClient = useQueryClient();
   const { redeem } = useFamilyChanges();
 
   async function buy() {
@@ -35,9 +38,13 @@ export function useShop(onSlots) {
     return { slots, news: NOTHING_TO_RESTORE };
   }
 
-  const errand = useMutation({ mutationFn: (name) => ({ buy, restore })[name]() });
+  const errand = useMutation({ ...SHOPPING, mutationFn: (name) => ({ buy, restore })[name]() });
   return {
-    run: (name) => errand.mutate(name, { onSuccess: ({ slots }) => onSlots(slots) }),
+    run(name) {
+      // A double tap must not buy twice.
+      if (queryClient.isMutating(SHOPPING)) return;
+      errand.mutate(name, { onSuccess: ({ slots }) => onSlots(slots) });
+    },
     running: errand.isPending ? errand.variables : null,
     news: errand.data?.news,
     error: errand.error,

@@ -8,3 +8,9 @@ export async function saveJsonFile(name, json) {
   file.write(json);
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
 }
+
+/** The app that a file was shared with may read it later, so our copy stays until this is called. */
+export function forgetSavedFile(name) {
+  const file = new File(Paths.cache, name);
+  if (file.exists) file.delete();
+}

@@ -6,3 +6,6 @@ export async function saveJsonFile(name, json) {
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+/** A download leaves no copy with the app. */
+export function forgetSavedFile() {}

@@ -139,6 +139,7 @@ test('a token that was ended elsewhere signs the parent out, and says why', asyn
   family,
 }) => {
   await openAs(page, family);
+  await expect(words(page, 'Add your first child').first()).toBeVisible();
   await family.api
     .put('/account/password', { currentPassword: family.password, password: NEW_PASSWORD })
     .expect(204);

@@ -15,7 +15,8 @@ const tellStore = (page, command, value) =>
   page.evaluate(([name, given]) => globalThis.testStore[name](given), [command, value]);
 
 async function buySlotForMina(page, family) {
-  await button(page, 'Buy a slot').click();
+  // Even a double tap buys only one.
+  await button(page, 'Buy a slot').evaluate((buy) => [buy.click(), buy.click()]);
   await expect(slots(page)).toHaveText([/^Free slot.*Active$/]);
   const profile = { nickname: 'Mina', schoolGrade: 3, avatarKey: 'star' };
   return (await family.api.post('/children', profile).expect(200)).body;

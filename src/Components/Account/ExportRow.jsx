@@ -5,13 +5,13 @@ import { useServices } from '@/hooks/useServices';
 import { saveJsonFile } from '@/services/saveFile';
 import { colors } from '@/theme';
 
-const FILE_NAME = 'tenleaf-family.json';
+export const EXPORT_FILE = 'tenleaf-family.json';
 
 export function ExportRow() {
   const { api } = useServices();
   const exporting = useMutation({
     mutationFn: async () =>
-      saveJsonFile(FILE_NAME, JSON.stringify(await api.exportFamily(), null, 2)),
+      saveJsonFile(EXPORT_FILE, JSON.stringify(await api.exportFamily(), null, 2)),
   });
   return (
     <>
@@ -24,7 +24,7 @@ export function ExportRow() {
         disabled={exporting.isPending}
         onPress={() => exporting.mutate()}
       />
-      {exporting.isSuccess && <Notice plain tone="mint" message={`Exported as ${FILE_NAME}.`} />}
+      {exporting.isSuccess && <Notice plain tone="mint" message={`Exported as ${EXPORT_FILE}.`} />}
       <ErrorNotice plain error={exporting.error} />
     </>
   );
