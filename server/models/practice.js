@@ -1,7 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { uuidKey } from './columns.js';
 
-const { ARRAY, BOOLEAN, DATE, DATEONLY, INTEGER, JSONB, REAL, TEXT, UUID } = DataTypes;
+const { ARRAY, BOOLEAN, DATE, DATEONLY, INTEGER, REAL, TEXT, UUID } = DataTypes;
 
 const inChildsUnit = () => ({ id: uuidKey(), childId: UUID, unitId: UUID });
 const sessionColumns = () => ({ ...inChildsUnit(), kind: TEXT, grade: INTEGER, lessonId: UUID });
@@ -61,11 +61,5 @@ export function definePracticeModels(sequelize) {
     score: REAL,
     passed: BOOLEAN,
     at: DATE,
-  });
-
-  sequelize.define('UnitHistory', {
-    childId: { type: UUID, primaryKey: true },
-    unitId: { type: UUID, primaryKey: true },
-    answers: JSONB,
   });
 }

@@ -10,23 +10,28 @@ const isStillGood = (plan, { course, day }) =>
   plan.sessions.every(({ problemIds }) => problemIds.every((id) => course.problemById.has(id)));
 
 async function makePlan(context, child, { course, day, week, now }, transaction) {
-  const { PlannedSession, UnitHistory } = context.database.models;
+  const { models, query, insertMany } = context.database;
   const { progress, adjustment } = moveUpIfFinished(child.progress, { course, day });
-  const where = { childId: child.id, unitId: progress.unitId };
-  const history = (await UnitHistory.findOne({ where, raw: true, transaction }))?.answers ?? [];
+  const [{ history = [] } = {}] = await query(
+    'SELECT answers AS history FROM unit_histories WHERE child_id = $childId AND unit_id = $unitId',
+    { childId: child.id, unitId: progress.unitId },
+    transaction,
+  );
 
   const { random = Math.random } = context;
   const state = { course, progress, history, dailyThisWeek: countDots(week), random };
   const plan = { day, sessions: planSessions(state, randomUUID) };
 
-  await PlannedSession.bulkCreate(
+  await insertMany(
+    models.PlannedSession,
     plan.sessions.map((session) => ({
       ...session,
       id: session.planId,
       childId: child.id,
       issuedAt: now,
+      isSettled: false,
     })),
-    { transaction, returning: false },
+    transaction,
   );
   await saveProgress(context, child, { progress, adjustment, plan, at: now }, transaction);
   return plan;

@@ -6,7 +6,8 @@ import { countDots, dayIn, readWeek } from './calendar.js';
 import { markAttempts } from './markAttempts.js';
 import { writeSession } from './writeSession.js';
 
-const PLANNED_WITH_HISTORY = `
+// No row if the child has no such plan, or if the session is stored already.
+const PLAN_OF_NEW_SESSION = `
   SELECT planned.kind, planned.grade, planned.unit_id AS "unitId", planned.lesson_id AS "lessonId",
     planned.problem_ids AS "problemIds", planned.issued_at AS "issuedAt",
     planned.is_settled AS "isSettled", coalesce(gate.is_settled, true) AS "isUnlocked",
@@ -14,14 +15,11 @@ const PLANNED_WITH_HISTORY = `
   FROM planned_sessions planned
   LEFT JOIN unit_histories USING (child_id, unit_id)
   LEFT JOIN planned_sessions gate ON gate.id = planned.opens_after
-  WHERE planned.id = $planId AND planned.child_id = $childId`;
+  WHERE planned.id = $planId AND planned.child_id = $childId
+    AND NOT EXISTS (SELECT FROM sessions WHERE child_id = $childId AND client_id = $clientId)`;
 
-async function storeNew(context, { course, child, clientId, body }, transaction) {
+async function storeNew(context, { course, child, planned, clientId, body }, transaction) {
   const childId = child.id;
-  const bind = { childId, planId: body.planId };
-  const [planned] = await context.database.query(PLANNED_WITH_HISTORY, bind, transaction);
-  if (!planned) throw invalidFields({ planId: 'No such session was planned for this child.' });
-
   const upload = holdSessionTimes(body, {
     issuedAt: planned.issuedAt,
     arrivedAt: context.clock.now(),
@@ -65,8 +63,11 @@ async function storeNew(context, { course, child, clientId, body }, transaction)
   return { child, session, unitResult, adjustment, week };
 }
 
-async function recall(context, { child, session }, transaction) {
-  const { GradeAdjustment, UnitResult } = context.database.models;
+async function recall(context, { child, clientId }, transaction) {
+  const { GradeAdjustment, Session, UnitResult } = context.database.models;
+  const session = await Session.findOne({ where: { childId: child.id, clientId }, transaction });
+  if (!session) throw invalidFields({ planId: 'No such session was planned for this child.' });
+
   const ofSession = { where: { sessionId: session.id }, transaction };
   return {
     child,
@@ -85,10 +86,10 @@ export async function storeSession(context, named, clientId, body) {
   const course = await context.catalog.current();
   return context.database.transaction(async (transaction) => {
     const child = await findChild(context, named, transaction);
-    const where = { childId: child.id, clientId };
-    const session = await context.database.models.Session.findOne({ where, transaction });
-    return session
-      ? recall(context, { child, session }, transaction)
-      : storeNew(context, { course, child, clientId, body }, transaction);
+    const bind = { childId: child.id, planId: body.planId, clientId };
+    const [planned] = await context.database.query(PLAN_OF_NEW_SESSION, bind, transaction);
+    return planned
+      ? storeNew(context, { course, child, planned, clientId, body }, transaction)
+      : recall(context, { child, clientId }, transaction);
   });
 }
