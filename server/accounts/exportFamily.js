@@ -27,15 +27,17 @@ const LISTS = {
 
 const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
-// `serial` counts the rows of all families.
-const presentRow = ({ serial, ...row }) =>
-  Object.fromEntries(Object.entries(row).map(([column, value]) => [camelCase(column), value]));
+function presentRows(rows) {
+  // `serial` counts the rows of all families.
+  const columns = Object.keys(rows[0] ?? {}).filter((column) => column !== 'serial');
+  const names = columns.map((column) => [camelCase(column), column]);
+  return rows.map((row) => Object.fromEntries(names.map(([name, column]) => [name, row[column]])));
+}
 
 /** Everything that is kept about a family. */
 export function exportFamily({ database, clock }, parentId) {
   return database.snapshot(async (transaction) => {
-    const read = async (sql) =>
-      (await database.query(sql, { parentId }, transaction)).map(presentRow);
+    const read = async (sql) => presentRows(await database.query(sql, { parentId }, transaction));
     const [parent] = await read(
       'SELECT id, auth_subject AS email, created_at FROM parents WHERE id = $parentId',
     );

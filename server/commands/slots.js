@@ -30,9 +30,15 @@ async function findParent(context, email) {
   return parent;
 }
 
-async function printFamily(context, { id, email }) {
-  const slots = await listSlots(context, id);
-  console.log(`${email} has ${countOf(slots.length, 'slot')}${describeSlots(slots)}`);
+async function printFamilies(context, parents) {
+  const slotsOf = new Map(parents.map(({ id }) => [id, []]));
+  for (const slot of await listSlots(context, [...slotsOf.keys()])) {
+    slotsOf.get(slot.parentId).push(slot);
+  }
+  for (const { id, email } of parents) {
+    const slots = slotsOf.get(id);
+    console.log(`${email} has ${countOf(slots.length, 'slot')}${describeSlots(slots)}`);
+  }
 }
 
 const withContext = (work) => withDatabase((database) => work({ database, clock: systemClock }));
@@ -42,7 +48,7 @@ const forFamily = (change) => (email, options) =>
   withContext(async (context) => {
     const parent = await findParent(context, email);
     await change(context, parent.id, options);
-    await printFamily(context, parent);
+    await printFamilies(context, [parent]);
   });
 
 const forChosenSlots = (change) =>
@@ -66,7 +72,7 @@ const list = (email) =>
           attributes: ['id', 'email'],
           order: ['createdAt'],
         });
-    for (const parent of parents) await printFamily(context, parent);
+    await printFamilies(context, parents);
   });
 
 const program = new Command('npm run slots --')

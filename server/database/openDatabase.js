@@ -21,6 +21,8 @@ export function openDatabase({ databaseUrl, poolSize = 1 }) {
       keepAlive: true,
       // A server that vanishes in mid-transaction must not keep a child locked.
       idle_in_transaction_session_timeout: 60_000,
+      // Once the tables are large, PostgreSQL would spend 30 ms compiling a query that runs in 2.
+      options: '-c jit=off',
     },
   });
 

@@ -1,4 +1,4 @@
-/** A family's slots, oldest first, each with its `child` or null. */
+/** The slots of a family, or of a list of them, oldest first, each with its `child` or null. */
 export const listSlots = ({ database }, parentId, transaction) =>
   database.models.Slot.findAll({
     where: { parentId },
