@@ -1,8 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { toSpeech } from '@tenleaf/rules/text';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Confirm } from '@/Components/Common';
+import { TapGuard } from '@/Components/Practice/TapGuard';
 import { Player } from '@/Components/Problem';
 import { feedbackText, questionText } from '@/Components/Problem/answerText';
 import { useReader } from '@/hooks/useReader';
@@ -27,7 +28,8 @@ export function Session({ child, session, next, navigation }) {
     onFinish: () => navigation.replace(screenAfter(planned, next), { childId: child.id, clientId }),
   });
 
-  const news = attempt ? feedbackText(problem, attempt.isCorrect) : questionText(problem);
+  const onShow = attempt ? feedbackText(problem, attempt.isCorrect) : questionText(problem);
+  const news = isAsking ? 'Keep going, or stop for now?' : onShow;
   const readsAloud = child.readAloud && !hasScreenReader;
   const reader = useReader(readsAloud && news);
 
@@ -64,19 +66,23 @@ export function Session({ child, session, next, navigation }) {
   );
 
   return (
-    <Player
-      key={problem.id}
-      problem={problem}
-      index={index}
-      total={planned.problems.length}
-      given={attempt?.given}
-      question={question}
-      onAnswer={answer}
-      onSkip={turn.skip}
-      onNext={waitsForNext ? turn.next : undefined}
-      onLeave={isAsking ? () => setAsking(false) : navigation.goBack}
-      onSpeak={reader?.sayNow}
-      onShow={readsAloud ? reader?.sayNow : undefined}
-    />
+    <TapGuard style={styles.fill}>
+      <Player
+        key={problem.id}
+        problem={problem}
+        index={index}
+        total={planned.problems.length}
+        given={attempt?.given}
+        question={question}
+        onAnswer={answer}
+        onSkip={turn.skip}
+        onNext={waitsForNext ? turn.next : undefined}
+        onLeave={isAsking ? () => setAsking(false) : navigation.goBack}
+        onSpeak={reader?.sayNow}
+        onShow={readsAloud ? reader?.sayNow : undefined}
+      />
+    </TapGuard>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -31,13 +31,16 @@ const sayMixed = (_, whole, top, bottom) =>
 
 // Parentheses that group a sum change its value. Around a point or an aside they are silent.
 const sayGroup = (_, inside) =>
-  /[+−×÷]/.test(inside) ? ` open parenthesis ${inside} close parenthesis ` : ` ${inside} `;
+  /[+−×÷]/.test(inside) ? `, open parenthesis, ${inside}, close parenthesis, ` : ` ${inside} `;
 
 // In order: each step leaves digits for the last one to say.
 const REWRITES = [
+  [/([\d|)]) \? (?=[\d−|($])/g, '$1, ?, '],
   [/\|([^|]+)\|/g, 'the absolute value of $1'],
   [/(^|[\s([])[−-](?=[\d$.(?]|[a-z]\b)/g, '$1negative '],
   [/ - /g, ' − '],
+  [/\$(\d+)(?= bills?\b)/g, '$1 dollar'],
+  [/(?:\b(?:the )?point )?\(((?:negative )?[\w?.]+, (?:negative )?[\w?.]+)\)/gi, 'the point $1'],
   [/\$(\d+(?:,\d{3})*)\.(\d\d)\b/g, (_, dollars, cents) => sayMoney(dollars, cents)],
   [/\$(\d+(?:[,.]\d+)*|\?)/g, (_, dollars) => sayMoney(dollars)],
   [/\b(\d\d?):([0-5]\d)\b(?: ([ap])\.m\.)?/g, (_, hour, past, half) => sayTime(hour, past, half)],
@@ -56,6 +59,7 @@ const REWRITES = [
   [/\d+(?:,\d{3}\b)*(?:\.\d+)?|\B\.\d+/g, sayNumber],
   [/\s+/g, ' '],
   [/ (?=[.,?!:;])/g, ''],
+  [/(^|[.?!:]),+|,+(?=[.,?!:;]| ?$)/g, '$1'],
 ];
 
 const sayLine = ({ text }) =>

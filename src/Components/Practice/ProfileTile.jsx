@@ -1,14 +1,18 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Avatar, Tactile, Text } from '@/Components/Common';
 import { usePractice } from '@/hooks/usePractice';
-import { radii, space } from '@/theme';
+import { radii, sizes, space } from '@/theme';
 import { WeekDots, weekText } from './WeekDots';
 
-const AVATAR_SIZE = 84;
+const LARGEST_AVATAR = 104;
 const LONG_NICKNAME = 9;
 
 export function ProfileTile({ child, onPress }) {
   const { week } = usePractice({ childId: child.id });
+  const avatarSize = Math.min(
+    LARGEST_AVATAR,
+    Math.max(sizes.target, (useWindowDimensions().height - 330) / 6),
+  );
   return (
     <Tactile
       label={`${child.nickname}, ${weekText(week)}`}
@@ -17,7 +21,7 @@ export function ProfileTile({ child, onPress }) {
       style={styles.tile}
       faceStyle={styles.face}
     >
-      <Avatar avatarKey={child.avatarKey} size={AVATAR_SIZE} />
+      <Avatar avatarKey={child.avatarKey} size={avatarSize} />
       <Text
         variant={child.nickname.length > LONG_NICKNAME ? 'strong' : 'heading'}
         center

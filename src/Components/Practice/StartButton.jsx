@@ -2,7 +2,8 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import { Icon, Tactile, Text } from '@/Components/Common';
 import { colors, fontSizes, radii, space } from '@/theme';
 
-const SHORT_TITLE = 6;
+const SHORT_TITLE = 5;
+const TITLE_WIDTH = 170;
 
 export function StartButton({ title, icon, isMuted, busy, ...tactile }) {
   const diameter = Math.round(Math.max(196, Math.min(useWindowDimensions().height * 0.28, 300)));
@@ -36,7 +37,7 @@ export function StartButton({ title, icon, isMuted, busy, ...tactile }) {
           color={ink}
           center
           maxFontSizeMultiplier={1.1}
-          style={{ fontSize, lineHeight: fontSize * 1.2 }}
+          style={{ fontSize, lineHeight: fontSize * 1.2, maxWidth: TITLE_WIDTH }}
         >
           {title}
         </Text>

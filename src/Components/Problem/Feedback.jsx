@@ -25,9 +25,12 @@ function NextButton({ onPress }) {
 
 /** Right or not quite, with the right answer, in the place of Check. With `onNext` it waits. */
 export function Feedback({ problem, verdict, layout, onNext }) {
-  const text = feedbackText(problem, verdict === RIGHT);
   const room =
     layout.width - 2 * space.md - sizes.icon - space.sm - (onNext ? NEXT_WIDTH + layout.gap : 0);
+  const inFull = feedbackText(problem, verdict === RIGHT);
+  // The words give way before the answer gets small.
+  const text =
+    textWidth(inFull) * fontSizes.title > room ? inFull.replace('The answer is', 'It’s') : inFull;
   return (
     <View style={[styles.row, { gap: layout.gap, minHeight: layout.button }]}>
       <View role="alert" style={[styles.bar, { backgroundColor: tones[verdict.tone].wash }]}>

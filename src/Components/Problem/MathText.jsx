@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { colors, fonts, sizes } from '@/theme';
 import { Stacked } from './Stacked';
-import { FRACTION_SCALE, lineWidth, sizeToFit, WORD_GAP } from './textFit';
+import { FRACTION_SCALE, lineWidth, phrasesOf, sizeToFit, WORD_GAP } from './textFit';
 
 const scaled = (type, scale, leading) => ({
   ...type,
@@ -44,25 +44,41 @@ const PIECES = {
   ),
 };
 
+const NO_BREAK_SPACE = '\u00a0';
+
+const Word = ({ word, type }) => (
+  <View style={styles.word}>
+    {word.map((piece, index) => {
+      const Piece = PIECES[piece.type];
+      return <Piece key={index} piece={piece} type={type} />;
+    })}
+  </View>
+);
+
 function Line({ line, type, center }) {
+  const phrases = phrasesOf(line);
   if (line.words.flat().every((piece) => piece.type === 'text')) {
-    return <Text style={[type, center && styles.centerText]}>{line.text}</Text>;
+    const texts = phrases.map((phrase) => phrase.map(([piece]) => piece.text).join(NO_BREAK_SPACE));
+    return <Text style={[type, center && styles.centerText]}>{texts.join(' ')}</Text>;
   }
+
+  const flowing = [
+    styles.line,
+    center && styles.centerLine,
+    { columnGap: type.fontSize * WORD_GAP },
+  ];
+  const renderWord = (word, key) => <Word key={key} word={word} type={type} />;
   return (
-    <View
-      accessible
-      role="math"
-      aria-label={toSpeech(line.text)}
-      style={[styles.line, center && styles.centerLine, { columnGap: type.fontSize * WORD_GAP }]}
-    >
-      {line.words.map((word, wordIndex) => (
-        <View key={wordIndex} style={styles.word}>
-          {word.map((piece, index) => {
-            const Piece = PIECES[piece.type];
-            return <Piece key={index} piece={piece} type={type} />;
-          })}
-        </View>
-      ))}
+    <View accessible role="math" aria-label={toSpeech(line.text)} style={flowing}>
+      {phrases.map((phrase, index) =>
+        phrase.length === 1 ? (
+          renderWord(phrase[0], index)
+        ) : (
+          <View key={index} style={[flowing, styles.word]}>
+            {phrase.map(renderWord)}
+          </View>
+        ),
+      )}
     </View>
   );
 }

@@ -31,19 +31,13 @@ const KEYS = {
   erase: { label: 'Erase', Face: () => <Icon name="backspace-outline" size={fontSizes.key} /> },
 };
 
-/** A phone's pad, with a fourth column when there are several extra keys. */
-function tallRows(extras) {
-  const digits = [[...'123'], [...'456'], [...'789']];
-  if (extras.length < 2) return [...digits, [extras[0], '0', 'erase']];
-  const [first, second, ...corners] = [...new Set([...extras.filter(isStacking), ...extras])];
-  const side = ['erase', first, second];
-  return [
-    ...digits.map((row, index) => [...row, side[index]]),
-    [corners[0], '0', corners[1], null],
-  ];
-}
-
-const isStacking = (key) => key === 'fraction' || key === 'mixed';
+/** A phone's pad. Extra keys share the bottom row, so the digits above never move. */
+const tallRows = ([corner, ...others]) => [
+  [...'123'],
+  [...'456'],
+  [...'789'],
+  [corner, ...others, '0', 'erase'],
+];
 
 /** Two rows of digits, which leave a short screen's height to the figure. */
 function flatRows(extras) {
@@ -79,7 +73,7 @@ export const NumberPad = memo(function NumberPad({ problem, layout, disabled, on
   return (
     <View style={[spaced, disabled && styles.resting]}>
       {(isFlat ? flatRows : tallRows)(extras).map((row, index) => (
-        <View key={index} style={[styles.row, spaced]}>
+        <View key={index} style={[styles.row, spaced, row.length === FLAT_COLUMNS && styles.tight]}>
           {row.map(renderKey)}
         </View>
       ))}
@@ -89,6 +83,7 @@ export const NumberPad = memo(function NumberPad({ problem, layout, disabled, on
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  tight: { gap: space.tight },
   key: { flex: 1 },
   resting: { opacity: opacity.disabled },
   glyph: {

@@ -180,13 +180,15 @@ export function Player({
       {view === 'noPicture' && <EmptyState icon="image-outline" tone="sky" {...NO_PICTURE} />}
       {view === 'help' && (
         <ScrollArea label="One like it" contentStyle={styles.help}>
-          <MathText
-            text={problem.prompt}
-            size={fontSizes.title}
-            bareSize={fontSizes.brand}
-            width={layout.width}
-            center
-          />
+          {!problem.figure && !layout.isShort && (
+            <MathText
+              text={problem.prompt}
+              size={fontSizes.title}
+              bareSize={fontSizes.brand}
+              width={layout.width}
+              center
+            />
+          )}
           <Solution problem={problem.example} caption="One like it" />
         </ScrollArea>
       )}

@@ -6,7 +6,7 @@ import { colors } from '@/theme';
 
 // The sprig is drawn 100 high. A leaf is 100 long, and grows to the right from the origin.
 const WIDTH = 72;
-const LEAF = 'M0 0C18 -38 66 -36 100 0C66 36 18 38 0 0Z';
+const LEAF = 'M0 0C20 -31 66 -30 100 0C66 30 20 31 0 0Z';
 const VEIN = 'M12 0H62';
 const GROWING_MS = 1400;
 
@@ -14,8 +14,8 @@ const GROWING_MS = 1400;
 function leafAt(index, total) {
   const pairs = Math.ceil(total / 2);
   const climb = pairs > 1 ? Math.floor(index / 2) / (pairs - 1) : 0;
-  const length = (35 - 13 * climb) * Math.min(1, (5 / pairs) ** 0.75);
-  const lift = 20 + 26 * climb;
+  const length = (33 - 11 * climb) * Math.min(1, 5 / pairs);
+  const lift = 20 + 20 * climb;
   const rise = Math.min(pairs > 5 ? 76 : 70, (pairs - 1) * 19);
   return { y: 88 - rise * climb, length, angle: index % 2 ? -lift : 180 + lift };
 }

@@ -11,7 +11,7 @@ import { SafeFigure } from './SafeFigure';
 import { ScrollArea } from './ScrollArea';
 import { RIGHT } from './verdicts';
 
-const LEAST_FIGURE_HEIGHT = 96;
+const LEAST_FIGURE_HEIGHT = 120;
 const LONG_PROMPT = 70;
 
 function FigureWithAnswer({ entryStore, verdict, ...figure }) {
@@ -31,7 +31,7 @@ export function Stage({ problem, layout, entryStore, verdict, onFigureFail }) {
   // A sum that is set in columns is not written out a second time above them.
   const showsPrompt = !(isTypedInFigure && parseMathText(prompt).every((line) => line.isBare));
   const isCrowded = figure && (layout.isShort || prompt.length > LONG_PROMPT);
-  const gap = figure || layout.isShort ? layout.gap * 1.5 : layout.margin;
+  const gap = layout.gap * (figure || (layout.isShort && prompt.length > LONG_PROMPT) ? 1.5 : 3);
 
   const isMeasured = stage && words && box;
   const drawing = figure &&

@@ -16,14 +16,20 @@ export function answerText({ type, unit, answer }, value = answer) {
 export const feedbackText = (problem, isCorrect) =>
   `${isCorrect ? 'Correct:' : 'Not quite. The answer is'} ${answerText(problem)}`;
 
+// A sum that is set in columns is not in its prompt's words.
+const taskLines = ({ prompt, figure }) =>
+  figure?.type === 'column' && figure.numbers
+    ? [prompt, figure.numbers.join(` ${figure.operator} `)]
+    : [prompt];
+
 /** What is read aloud for a problem: its prompt, then each choice. */
-export const questionText = ({ prompt, choices }) =>
-  [
-    prompt,
-    ...(choices ?? []).map((choice, index) =>
-      index === choices.length - 1 ? `or ${choice}` : choice,
-    ),
-  ].join('\n');
+export function questionText(problem) {
+  const choices = problem.choices ?? [];
+  const offered = choices.map((choice, index) =>
+    index === choices.length - 1 ? `or ${choice}` : choice,
+  );
+  return [...taskLines(problem), ...offered].join('\n');
+}
 
 export const solutionText = (problem) =>
-  [problem.prompt, ...problem.steps, `The answer is ${answerText(problem)}`].join('\n');
+  [...taskLines(problem), ...problem.steps, `The answer is ${answerText(problem)}`].join('\n');

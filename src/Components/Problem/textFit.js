@@ -28,3 +28,20 @@ export const hasFraction = (text) =>
 /** The largest size between `least` and `most` at which `ems` fit in `room` pixels. */
 export const sizeToFit = (ems, room, least, most) =>
   Math.max(least, Math.min(most, Math.floor(room / ems)));
+
+const OPERATOR = /^[+−×÷=<>≤≥:]$/;
+const LONGEST_PHRASE = 9;
+
+/** Groups a line's words so that a short sum is never split over two lines. */
+export function phrasesOf({ words }) {
+  const isOperator = (word) => word.length === 1 && OPERATOR.test(word[0].text);
+  const phrases = [];
+  for (const word of words) {
+    const phrase = phrases.at(-1);
+    const continuesSum = phrase && (isOperator(word) || isOperator(phrase.at(-1)));
+    if (continuesSum && lineWidth({ words: [...phrase, word] }) <= LONGEST_PHRASE)
+      phrase.push(word);
+    else phrases.push([word]);
+  }
+  return phrases;
+}

@@ -43,7 +43,7 @@ export async function answerProblems(page, server, { count, correct = count }) {
 }
 
 /** Presses `start` and plays a whole session or check to this score. Ends on its result. */
-export async function playSession(page, server, { correct, start = 'Start' }) {
+export async function playSession(page, server, { correct, start = /^(Start|Extra practice)$/ }) {
   await button(page, start).click();
   const count = Number(await progress(page).getAttribute('aria-valuemax'));
   await answerProblems(page, server, { count, correct });
