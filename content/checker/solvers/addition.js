@@ -83,8 +83,8 @@ export default [
   onFigure('numberBond', /^Find/, ({ figure }) =>
     findUnknown(`${figure.whole} = ${figure.parts.join(' + ')}`),
   ),
-  onFigure('numberLine', /Hop (on|back) (\d+)/, ({ figure, match: [, way, hops] }) =>
-    evaluate(`${figure.points[0].at} ${way === 'on' ? '+' : '−'} ${hops}`),
+  onFigure('numberLine', /Make (\d+) hops? (forward|back)/, ({ figure, match: [, hops, way] }) =>
+    evaluate(`${figure.points[0].at} ${way === 'forward' ? '+' : '−'} ${hops}`),
   ),
   onFigure('numberLine', /How many hops/, ({ figure: { points } }) =>
     Math.abs(points[0].at - points[1].at),
@@ -93,7 +93,7 @@ export default [
   onPrompt(/plus itself makes/, ({ numbers: [total] }) => total.div(2)),
   onPrompt(/^Which one checks this/, ({ numbers: [start] }) => start),
   onPrompt(/Round each number to the nearest (ten|hundred)/, estimate),
-  onPrompt(/nearest (ten|hundred), what is the (least|greatest)/, edgeOfRounding),
+  onPrompt(/nearest (ten|hundred)\. What is the (least|greatest)/, edgeOfRounding),
   onPrompt(/nearest (ten|hundred)[.?]$/, ({ match, numbers }) => nearest(numbers[0], match[1])),
   onPrompt(/^To find (.+), \w+ starts with/, ({ match }) => evaluate(match[1])),
   onPrompt(/^After trading, (.+)\?$/, readTrade),

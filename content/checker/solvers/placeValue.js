@@ -53,7 +53,7 @@ export default [
   onFigure('baseTen', /^What number do the blocks show/, ({ figure }) =>
     worthOfBlocks(figure.piles[0]),
   ),
-  onFigure('baseTen', /^Which pile shows (more|less)/, ({ figure, match }) =>
+  onFigure('baseTen', /^Find the pile that shows (more|less)/, ({ figure, match }) =>
     extreme(match[1], figure.piles.map(worthOfBlocks)),
   ),
   onFigure('numberLine', /^What number is at the dot/, ({ figure }) => figure.points[0].at),

@@ -37,8 +37,8 @@ function hoursLater(random, difficulty) {
   return {
     story: true,
     prompt: isPast
-      ? `Look at the clock. ${who} went to the ${place} ${hours} hours ago. What time was it then?`
-      : `Look at the clock. ${who} goes to the ${place} in ${count(hours, 'hour')}. What time will it be?`,
+      ? `This is the time now. ${who} went to the ${place} ${hours} hours ago. What time was it?`
+      : `This is the time now. ${who} goes to the ${place} in ${count(hours, 'hour')}. What time will it be?`,
     figure: clockAt(now * HOUR),
     answer: onDial(now + change),
     unit: 'o’clock',
@@ -74,8 +74,8 @@ function placeTheHand(random, difficulty) {
   const answer = onDial(hour + later);
   return {
     prompt: later
-      ? `Think of a clock with hands. What number will the short hand be on in ${count(later, 'hour')}?`
-      : 'Think of a clock with hands. What number is the short hand on at this time?',
+      ? `Think of a clock with hands. Where will the short hand be in ${count(later, 'hour')}?`
+      : 'Think of a clock with hands. Where is the short hand at this time?',
     figure: { ...clockAt(hour * HOUR), digital: true },
     answer,
     steps: [

@@ -44,16 +44,16 @@ function cutTheRibbon(random, difficulty) {
   return {
     story: true,
     prompt: wasCut
-      ? `${who} cut off a bit ${cut} blocks long. This is left. How long was the ribbon at first?`
-      : `${who} will cut off a bit ${cut} blocks long. How long will this ribbon be then?`,
+      ? `${who} cut off a piece ${cut} blocks long. This is left. How long was the ribbon at first?`
+      : `${who} will cut off a piece ${cut} blocks long. How long will this ribbon be?`,
     figure: overBlocks(length, 'ribbon'),
     answer,
     unit: 'blocks',
     steps: [
       `The ribbon is ${length} blocks long now.`,
       wasCut
-        ? `Put the bit back: ${length} + ${cut} = ${answer}.`
-        : `Take the bit away: ${length} − ${cut} = ${answer}.`,
+        ? `Put the piece back: ${length} + ${cut} = ${answer}.`
+        : `Take the piece away: ${length} − ${cut} = ${answer}.`,
     ],
     mistakes: {
       stopsAfterOneStep: length,

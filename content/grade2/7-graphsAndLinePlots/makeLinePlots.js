@@ -48,7 +48,7 @@ const addMoreMarks = onLinePlot(({ stacks, things }, random, difficulty) => {
   const added = random.shuffle([asked, ...others]);
   const more = added.filter((stack) => stack === asked).length;
   return {
-    prompt: `Add ${things} of ${list(added.map(({ text }) => text))} inches. How many marks are above ${asked.text} then?`,
+    prompt: `Add marks for ${list(added.map(({ text }) => text))} inches. Now how many marks are at ${count(asked.text, 'inch')}?`,
     answer: asked.size + more,
     steps: [
       `The plot has ${count(asked.size, 'mark')} above ${asked.text}. The new ${things} put ${more} more there.`,

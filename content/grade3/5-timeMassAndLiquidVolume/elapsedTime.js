@@ -91,7 +91,7 @@ const whenItEnds = onSpan(
 
 const whenItStarted = onSpan(
   ({ event, start, end, length, crosses, toHour, pastHour, onTheHour }) => ({
-    prompt: `${event} lasted ${length} minutes and ended at ${timeText(end)}. At how many minutes past ${hourOf(start)} did it start?`,
+    prompt: `${event} lasted ${length} minutes and ended at ${timeText(end)}. How many minutes after ${hourOf(start)}:00 did it start?`,
     answer: start % HOUR,
     steps: [
       crosses &&

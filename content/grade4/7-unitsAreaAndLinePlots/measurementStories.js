@@ -75,6 +75,7 @@ function lapsStory(random, difficulty) {
   const laps = random.int(...level(difficulty, [2, 4], [3, 5], [4, 7]));
   const run = lap * laps;
   const goal = Math.floor(run / 1000) + level(difficulty, 1, 1, 2);
+  if (2 * run === goal * 1000) return null;
   const who = random.person();
   return {
     story: true,

@@ -105,7 +105,7 @@ function centerOrSpread(random, difficulty) {
   if (leaderBy(used, pick) === leaderBy(unused, pick)) return null;
   return {
     story: true,
-    prompt: `This sums up ${unit} ${verb} per ${each}. ${asksSpread ? 'Whose numbers vary the least?' : `Who typically ${verb} the most?`}`,
+    prompt: `The table describes ${unit} ${verb} per ${each}. ${asksSpread ? 'Whose numbers vary the least?' : `Who typically ${verb} the most?`}`,
     figure: {
       type: 'table',
       header: ['Name', center, spread],

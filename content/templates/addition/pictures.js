@@ -1,4 +1,4 @@
-import { range } from '../../kit/index.js';
+import { count, range } from '../../kit/index.js';
 import { expanded } from '../placeValue/places.js';
 import { bond, otherPart } from './equations.js';
 import { template } from './facts.js';
@@ -13,9 +13,12 @@ export const picturedSum = template((fact) => ({
 
 export const picturedDifference = template((fact) => {
   const work = subtracting(fact.total, fact.second);
+  const figure = differencePicture(fact);
+  // Beside blocks, "how many" could mean how many rods.
+  const question = figure.type === 'baseTen' ? 'What number is left?' : 'How many are left?';
   return {
-    prompt: `Take ${fact.second} away from ${fact.total}. How many are left?`,
-    figure: differencePicture(fact),
+    prompt: `Take ${fact.second} away from ${fact.total}. ${question}`,
+    figure,
     answer: fact.first,
     steps:
       fact.total > 10
@@ -47,11 +50,11 @@ const jumpsThrough = (stops) => stops.slice(1).map((to, index) => ({ from: stops
 /** Hops of one on a line to 10. They are drawn only at the easiest difficulty. */
 function hopping(start, end, difficulty) {
   const line = { type: 'numberLine', min: 0, max: 10, step: 1, labels: range(0, 10) };
-  const [way, hops] = [end > start ? 'on' : 'back', Math.abs(end - start)];
+  const [way, hops] = [end > start ? 'forward' : 'back', Math.abs(end - start)];
   if (difficulty < 3) {
     const jumps = difficulty === 1 && { jumps: jumpsThrough(range(start, end)) };
     return {
-      prompt: `Start at ${start}. Hop ${way} ${hops}.\nWhere do you land?`,
+      prompt: `Start at ${start}. Make ${count(hops, 'hop')} ${way}.\nWhere do you land?`,
       figure: { ...line, points: [{ at: start }], ...jumps },
       answer: end,
       steps: [

@@ -131,7 +131,7 @@ export const missingRowStory = onGraph(({ ask, tellTotal, rows }, random, diffic
   const shown = total - hidden.value;
   return {
     story: true,
-    prompt: `${tellTotal(total)} ${nameOf(hidden)}. ${ask('', nameOf(hidden))}`,
+    prompt: `${tellTotal(total)} The graph leaves out ${nameOf(hidden)}. ${ask('', nameOf(hidden))}`,
     uses,
     hidden,
     total,
@@ -148,7 +148,7 @@ export const twoAgainstOne = onGraph(({ rows: [first, second, third] }, random, 
   const both = first.value + second.value;
   if (difficulty === 1 || both <= third.value) return null;
   return {
-    prompt: `Add the numbers for ${nameOf(first)} and ${nameOf(second)}. How many more is that than for ${nameOf(third)}?`,
+    prompt: `Put ${nameOf(first)} and ${nameOf(second)} together. How many more is that than ${nameOf(third)}?`,
     uses: [first, second, third],
     work: ([one, other, rival]) => one + other - rival,
     steps: [
@@ -164,7 +164,7 @@ export const mostOrFewest = onGraph(({ rows }, random, difficulty) => {
   const asksMost = random.chance();
   const ranked = rows.toSorted((one, other) => (other.value - one.value) * (asksMost ? 1 : -1));
   return {
-    prompt: `Which one has the ${asksMost ? 'most' : 'fewest'}?`,
+    prompt: `Which group has the ${asksMost ? 'most' : 'fewest'}?`,
     uses: rows,
     work: () => ranked[0].label,
     tiles: rows.map(({ label }) => label),

@@ -17,7 +17,7 @@ export const totalOfOneStack = onLinePlot((plot, random) => {
   const ownParts = { parts: Number(stack.value.d) };
   return {
     ...inUnits(plot, worthOf(stack)),
-    prompt: `Take only the ${plot.things} that ${plot.measure(count(stack.text, plot.unit))}. How many ${plural(plot.unit)} is that in all?`,
+    prompt: `Add up just the ${plot.things} that ${plot.measure(count(stack.text, plot.unit))}. How many ${plural(plot.unit)} is that?`,
     steps: [
       `There are ${stack.size} marks above ${stack.text}.`,
       stack.value.gt(1) && `${stack.text} is ${inPlotParts(stack.value, ownParts)}.`,

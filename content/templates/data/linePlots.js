@@ -53,6 +53,9 @@ export const countOneStack = onLinePlot(
   ({ stacks, thing, things, unit, measure }, random, difficulty) => {
     const first = random.int(0, stacks.length - 2);
     const asked = difficulty === 3 ? stacks.slice(first, first + 2) : [random.pick(stacks)];
+    const answer = sum(sizesOf(asked));
+    // Giving the length for the count is the likely mistake, so it must not come out right.
+    if (asked.some(({ value }) => value.equals(answer))) return null;
     const texts = asked.map(({ text }) => text);
     const amounts = list(
       texts.map((text) => count(text, unit)),
@@ -60,7 +63,7 @@ export const countOneStack = onLinePlot(
     );
     return {
       prompt: `How many ${things} ${measure(amounts)}?`,
-      answer: sum(sizesOf(asked)),
+      answer,
       steps: [
         `Each X stands for one ${thing}.`,
         ...asked.map(
@@ -163,7 +166,7 @@ export const greatestMinusLeast = onLinePlot((plot) => {
 export const marksFromList =
   ({ scenes, steps, sizes }) =>
   (random, difficulty) => {
-    const { thing, starts } = random.pick(scenes);
+    const { thing, unit, starts } = random.pick(scenes);
     const start = random.int(...starts);
     const size = level(difficulty, ...sizes);
     const texts = Array.from({ length: size }, () =>
@@ -178,7 +181,7 @@ export const marksFromList =
     const [top, bottom] = rows.map((row) => row.filter((text) => text === asked).length);
     return {
       story: true,
-      prompt: `${random.person()} puts these ${thing} lengths on a line plot. How many marks go above ${asked}?`,
+      prompt: `${random.person()} puts these ${thing} lengths on a line plot. How many marks go at ${count(asked, unit)}?`,
       figure: { type: 'table', rows },
       answer: top + bottom,
       steps: [

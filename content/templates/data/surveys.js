@@ -9,7 +9,7 @@ const vote = (kind, labels) => ({
   joiner: 'or',
   ask: (how, what) => `How many ${how}kids chose ${what}?`,
   askTotal: 'How many kids voted in all?',
-  tellTotal: (total) => `${total} kids voted. Those not shown chose`,
+  tellTotal: (total) => `${total} kids voted.`,
   tellMore: (more, what) => `Later ${more} more kids chose ${what}.`,
 });
 
@@ -21,7 +21,7 @@ const found = (kind, [verb, past], labels) => ({
   joiner: 'and',
   ask: (how, what) => `How many ${how}${what} did we ${verb}?`,
   askTotal: `How many ${kind} did we ${verb} in all?`,
-  tellTotal: (total) => `We ${past} ${total} ${kind}. Those not shown were`,
+  tellTotal: (total) => `We ${past} ${total} ${kind}.`,
   tellMore: (more, what) => `Later we ${past} ${more} more ${what}.`,
 });
 

@@ -101,7 +101,7 @@ export const toSmallerUnit = conversion((facts, random, difficulty) => {
 export const toBiggerUnit = conversion((facts, random, difficulty) => {
   const { big, small, factor, text, inSmall } = facts;
   return {
-    prompt: `How many ${plural(big)} is ${count(inSmall, small)}?`,
+    prompt: `How many ${plural(big)} are in ${count(inSmall, small)}?`,
     figure: difficulty < 3 && {
       type: 'table',
       header: [small, big].map((unit) => plural(unit)),
@@ -188,10 +188,12 @@ export const leftInSmallUnits = conversion((facts, random, difficulty) => {
 });
 
 export const shareInSmallUnits = conversion((facts, random, difficulty) => {
-  const { big, small, stuff, text, amount, inSmall, multiplying } = facts;
+  const { big, small, factor, stuff, text, amount, inSmall, multiplying } = facts;
   const parts = random.int(...level(difficulty, [2, 4], [3, 6], [4, 8]));
   const each = inSmall / parts;
   if (!stuff || !Number.isInteger(each) || each < 2 || amount.divisible(parts)) return null;
+  // Nobody shares out a crumb, and with as many friends as the factor the answer is in the question.
+  if (amount.lt('1/2') || parts === factor) return null;
   return {
     story: true,
     prompt: `${parts} friends share ${count(text, big)} of ${stuff} equally. How many ${plural(small)} does each get?`,

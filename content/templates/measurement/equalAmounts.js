@@ -13,7 +13,7 @@ function findTheTotal({ holder, stuff, unit, holders, each, total }) {
 
 function findEach({ who, holder, stuff, unit, holders, each, total }) {
   return {
-    prompt: `${who} takes ${each + 12} minutes to share ${measured(total, unit)} of ${stuff} equally among ${count(holders, holder)}. How much is in each ${holder}?`,
+    prompt: `${who} shares ${measured(total, unit)} of ${stuff} equally among ${count(holders, holder)}. It takes ${each + 12} minutes. How much is in each ${holder}?`,
     answer: each,
     steps: [
       'The minutes do not matter. Sharing equally means dividing.',

@@ -105,7 +105,7 @@ export const comparePiles = template((number, random, difficulty) => {
   const [left, right] = random.shuffle([number, rival]);
   const word = number > rival ? 'more' : 'less';
   return {
-    prompt: `Which pile shows ${word}? Type its number.`,
+    prompt: `Find the pile that shows ${word}. What number does it show?`,
     figure: blocksOf(left, right),
     answer: number,
     steps: [

@@ -80,7 +80,7 @@ export const fromWords = template((number) => {
     prompt: `Write the number.\n${inWords(number)}`,
     ...work,
     steps: [
-      isTeen || worths.length < 2 ? work.steps[0] : `We know ${list(worths)}.`,
+      isTeen || worths.length < 2 ? work.steps[0] : `Read it in parts: ${list(worths)}.`,
       work.steps[1],
     ],
   };
@@ -104,6 +104,8 @@ export const expandedForm = template((number, random, difficulty) => {
 
 export const digitValue = template((number, random, difficulty) => {
   const place = random.pick(placesOf(number));
+  // The ones digit is worth itself, so copying it from the question should seldom pay.
+  if (place === 1 && random.chance(0.75)) return null;
   const digit = digitAt(number, place);
   if (!digit || digitsOf(number).filter((other) => other === digit).length > 1) return null;
   const backward = digitsOf(number).reverse().join('');

@@ -39,7 +39,7 @@ export function roundingKinds(place, draw) {
     const [least, greatest] = [target - place / 2, target + place / 2 - 1];
     const wantsLeast = difficulty === 2;
     return {
-      prompt: `Rounding to ${nearest}, what is the ${wantsLeast ? 'least' : 'greatest'} whole number that rounds to ${target}?`,
+      prompt: `You round to ${nearest}. What is the ${wantsLeast ? 'least' : 'greatest'} whole number that rounds to ${target}?`,
       answer: wantsLeast ? least : greatest,
       steps: wantsLeast
         ? [

@@ -46,7 +46,7 @@ export default [
     [/ (?:longer|taller|heavier)\. How/, 'a + b'],
     [/ (?:shorter|lighter)\. How/, 'a − b'],
     [/^Each \w+ holds/, 'a × b'],
-    [/minutes to share/, 'b ÷ c'],
+    [/equally among .* It takes/, 'a ÷ b'],
     [/The rest fills/, '(a − b) ÷ c'],
     [/laps of/, '1000 × a − b × c'],
   ]),

@@ -32,7 +32,7 @@ function finishTheRow({ figure: { header, rows } }) {
 }
 
 export default [
-  inAskedUnit(/^How many \w+ (?:are in|is) \d/, ([first, second = 0]) => first.add(second)),
+  inAskedUnit(/^How many \w+ are in \d/, ([first, second = 0]) => first.add(second)),
   inAskedUnit(/^1 \w+ is .* long\. How many/, ([, , first, second = 0]) => first.add(second)),
   inAskedUnit(/and uses .* How many \w+ are left\?/, ([start, used]) => start.sub(used)),
   inAskedUnit(/friends share/, ([whole], [friends]) => whole.div(friends)),

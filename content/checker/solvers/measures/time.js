@@ -61,7 +61,7 @@ export default [
   onPrompt(/The short hand is (?:on|between) (\d+)/, ({ match }) => match[1]),
   onPrompt(/number (?:is|will) the long hand/, (seen) => longHandAt(later(seen))),
   onPrompt(/How long does it last/, ({ prompt }) => minutesBetween(timesIn(prompt))),
-  onPrompt(/minutes past (\d+) did it start/, ({ prompt, match }) =>
+  onPrompt(/minutes after (\d+):00 did it start/, ({ prompt, match }) =>
     wrap(timesIn(prompt)[0] - spanIn(prompt) - match[1] * 60),
   ),
   onPrompt(/How much of the hour is left/, ({ numbers: [hours, ...spent] }) =>

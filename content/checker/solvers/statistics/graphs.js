@@ -34,7 +34,7 @@ function leaders({ rows, match }) {
 export default [
   onSurvey(/has the (most|fewest)/, leaders),
   onSurvey(/share them equally/, ({ total, rows }) => total.div(rows.length)),
-  onSurvey(/not shown/, ({ numbers, total }) => numbers[0].sub(total)),
+  onSurvey(/graph leaves out/, ({ numbers, total }) => numbers[0].sub(total)),
   onSurvey(/^Later/, ({ numbers, named }) => numbers[0].add(named[0])),
   onSurvey(/takes all the/, ({ total, named }) => total.sub(named[0])),
   onSurvey(/ow many more/, ({ named }) => addUp(named.slice(0, -1)).sub(named.at(-1))),

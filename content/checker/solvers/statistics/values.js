@@ -66,7 +66,7 @@ export default [
   onValues(/is an outlier/, outlier),
   onValues(/most common|is the peak/, peak),
   onValues(/two shortest/, ([first, second]) => first.add(second)),
-  onValues(/^Take only/, (values, [wanted]) =>
+  onValues(/^Add up just/, (values, [wanted]) =>
     addUp(values.filter((value) => value.equals(wanted))),
   ),
   onValues(/in all the \w+ together/, addUp),
@@ -80,10 +80,10 @@ export default [
     /How high is the bar/,
     (values, [low, high]) => values.filter((value) => value.gte(low) && value.lte(high)).length,
   ),
-  onValues(/^How many .* long\?|marks go above/, (values, wanted) =>
+  onValues(/^How many .* long\?|marks go at/, (values, wanted) =>
     addUp(wanted.map((each) => timesIn(values, each))),
   ),
-  onValues(/marks are above .* then/, (values, numbers) =>
+  onValues(/^Add marks for/, (values, numbers) =>
     timesIn([...values, ...numbers.slice(0, -1)], numbers.at(-1)),
   ),
   onValues(/still needs its X/, (values, listed) => addUp(listed).sub(addUp(values))),
