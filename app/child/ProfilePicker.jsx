@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Button,
   EmptyState,
@@ -49,8 +49,10 @@ function Profiles({ navigate }) {
 }
 
 export function ProfilePicker({ navigation: { navigate } }) {
+  const isTablet = useWindowDimensions().width >= sizes.tabletWidth;
   return (
     <Screen
+      contentStyle={isTablet && styles.centered}
       header={
         <View style={styles.brand}>
           <Sprout size={space.xxl} />
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     marginTop: space.sm,
   },
+  centered: { justifyContent: 'center' },
   question: { marginTop: space.xl, marginBottom: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.tight, marginBottom: 0 },
   cell: { width: '50%', padding: space.tight },

@@ -45,6 +45,8 @@ for (const [source, said] of [
   ['1¢ < 25¢', 'one cent is less than twenty-five cents'],
   ['3:45, 3:05 or 3:00', 'three forty-five, three oh five or three o’clock'],
   ['Answer in °C.', 'Answer in degrees Celsius.'],
+  ['1/2 in by 2 1/2 in', 'one half inch by two and one half inches'],
+  ['Quadrant III', 'Quadrant three'],
   ['2 : 3', 'two to three'],
   ['25% of 90°', 'twenty-five percent of ninety degrees'],
   ['2(3 + 4)', 'two times, open parenthesis, three plus four, close parenthesis'],

@@ -24,6 +24,8 @@ const SYMBOL = new RegExp(`[${Object.keys(SYMBOLS).join('').replace(']', '\\]')}
 
 const POWERS = { 2: 'squared', '²': 'squared', 3: 'cubed', '³': 'cubed' };
 
+const QUADRANTS = ['I', 'II', 'III', 'IV'];
+
 const sayPower = (exponent) => ` ${POWERS[exponent] ?? `to the power of ${exponent}`}`;
 
 const sayMixed = (_, whole, top, bottom) =>
@@ -35,7 +37,8 @@ const sayGroup = (_, inside) =>
 
 // In order: each step leaves digits for the last one to say.
 const REWRITES = [
-  [/([\d|)]) \? (?=[\d−|($])/g, '$1, ?, '],
+  [/\bQuadrant (IV|I{1,3})\b/g, (_, numeral) => `Quadrant ${QUADRANTS.indexOf(numeral) + 1}`],
+  [/([\w|)]) \? (?=[\d−|($])/g, '$1, ?, '],
   [/\|([^|]+)\|/g, 'the absolute value of $1'],
   [/(^|[\s([])[−-](?=[\d$.(?]|[a-z]\b)/g, '$1negative '],
   [/ - /g, ' − '],

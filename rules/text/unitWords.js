@@ -35,7 +35,7 @@ const SIGNS = {
 
 const POWERS = { '²': 'square ', '³': 'cubic ' };
 
-const AMOUNT = String.raw`(\d+(?:[,./]\d+)*|\?)`;
+const AMOUNT = String.raw`(\d+ \d+/\d+|\d+(?:[,./]\d+)*|\?)`;
 const NAME = `(${Object.keys(UNITS).join('|')})`;
 const MEASURE = new RegExp(String.raw`${AMOUNT} ${NAME}\b([²³])?(?:/${NAME}\b)?`, 'g');
 const AREA_OR_VOLUME = new RegExp(String.raw`\b(?!h|g)${NAME}([²³])`, 'g');
@@ -44,7 +44,7 @@ const SIGNED = new RegExp(`(?:${AMOUNT} ?)?(${Object.keys(SIGNS).join('|')})`, '
 // "3 in each bag" has no inches in it.
 const AFTER_INCHES = /^($|[^ ]| [^\w$]| (long|wide|tall|high|deep|thick|by|and|of|to|is|\w+er)\b)/;
 
-const nameFor = (amount, [one, many = `${one}s`]) => (amount === '1' ? one : many);
+const nameFor = (amount, [one, many = `${one}s`]) => (/^1(\/\d+)?$/.test(amount) ? one : many);
 
 function sayMeasure(match, amount, unit, power, perUnit, offset, text) {
   const rest = text.slice(offset + match.length);

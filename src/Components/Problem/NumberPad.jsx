@@ -39,7 +39,7 @@ const tallRows = ([corner, ...others]) => [
   [corner, ...others, '0', 'erase'],
 ];
 
-/** Two rows of digits, which leave a short screen's height to the figure. */
+/** Two rows of digits, which leave a short screen's height to a figure or a stacked fraction. */
 function flatRows(extras) {
   if (extras.length > 1) return [[...'12345'], [...'67890'], [...extras, 'erase']];
   return [
@@ -51,7 +51,8 @@ function flatRows(extras) {
 export const NumberPad = memo(function NumberPad({ problem, layout, disabled, onKey }) {
   const extras = padKeysFor(problem).filter((key) => key in KEYS && key !== 'erase');
   const flatWidth = FLAT_COLUMNS * (sizes.target + layout.gap) - layout.gap;
-  const isFlat = layout.isShort && problem.figure && layout.width >= flatWidth;
+  const needsHeight = problem.figure || extras.includes('fraction');
+  const isFlat = layout.isShort && needsHeight && layout.width >= flatWidth;
   const spaced = { gap: layout.gap };
 
   function renderKey(key, column) {

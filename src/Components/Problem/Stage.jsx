@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { holdsAnswer } from '@/Components/Figures/Figure';
 import { useSize } from '@/hooks/useSize';
-import { fontSizes } from '@/theme';
+import { fontSizes, space } from '@/theme';
 import { AnswerBox } from './AnswerBox';
 import { MathText } from './MathText';
 import { SafeFigure } from './SafeFigure';
@@ -13,6 +13,9 @@ import { RIGHT } from './verdicts';
 
 const LEAST_FIGURE_HEIGHT = 120;
 const LONG_PROMPT = 70;
+
+// A figure, a short screen and a long prompt each draw the parts one step closer.
+const GAPS = [space.xxl, space.lg, space.md, space.tight];
 
 function FigureWithAnswer({ entryStore, verdict, ...figure }) {
   const text = useStore(entryStore, entryToText);
@@ -23,15 +26,16 @@ function FigureWithAnswer({ entryStore, verdict, ...figure }) {
 /** The prompt, the figure and the answer box. The figure gets the height that the other two leave. */
 export function Stage({ problem, layout, entryStore, verdict, onFigureFail }) {
   const { prompt, figure, type, unit } = problem;
-  const [stage, onStageLayout] = useSize();
-  const [words, onWordsLayout] = useSize();
-  const [box, onBoxLayout] = useSize();
+  const [stage, onStageLayout, stageRef] = useSize();
+  const [words, onWordsLayout, wordsRef] = useSize();
+  const [box, onBoxLayout, boxRef] = useSize();
 
   const isTypedInFigure = type === 'numeric' && holdsAnswer(figure);
   // A sum that is set in columns is not written out a second time above them.
   const showsPrompt = !(isTypedInFigure && parseMathText(prompt).every((line) => line.isBare));
-  const isCrowded = figure && (layout.isShort || prompt.length > LONG_PROMPT);
-  const gap = layout.gap * (figure || (layout.isShort && prompt.length > LONG_PROMPT) ? 1.5 : 3);
+  const isWordy = prompt.length > LONG_PROMPT;
+  const isCrowded = figure && (layout.isShort || isWordy);
+  const gap = GAPS[[figure, layout.isShort, isWordy].filter(Boolean).length];
 
   const isMeasured = stage && words && box;
   const drawing = figure &&
@@ -49,10 +53,11 @@ export function Stage({ problem, layout, entryStore, verdict, onFigureFail }) {
     <ScrollArea
       label="Problem"
       testID={problem.id}
+      ref={stageRef}
       onLayout={onStageLayout}
       contentStyle={[styles.stage, { gap }, figure && !isMeasured && styles.unseen]}
     >
-      <View onLayout={onWordsLayout}>
+      <View ref={wordsRef} onLayout={onWordsLayout}>
         {showsPrompt && (
           <MathText
             text={prompt}
@@ -67,7 +72,7 @@ export function Stage({ problem, layout, entryStore, verdict, onFigureFail }) {
         <FigureWithAnswer {...drawing} entryStore={entryStore} verdict={verdict} />
       )}
       {drawing && !isTypedInFigure && <SafeFigure {...drawing} />}
-      <View onLayout={onBoxLayout}>
+      <View ref={boxRef} onLayout={onBoxLayout}>
         {type === 'numeric' && !isTypedInFigure && (
           <AnswerBox entryStore={entryStore} unit={unit} verdict={verdict} height={layout.box} />
         )}
