@@ -21,7 +21,7 @@ const compareGroups = template(({ first, second, total }, random, difficulty) =>
       `Match them up. ${count(second, more)} ${agree(second, 'has', 'have')} no partner.`,
       minus(total, first),
     ],
-    mistakes: { givesKnownPart: [total, first], addsInsteadOfSubtracting: total + first },
+    mistakes: { givesAmountNotDifference: [total, first], addsInsteadOfSubtracting: total + first },
   };
 });
 

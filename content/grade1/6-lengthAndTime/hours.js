@@ -64,7 +64,7 @@ function hoursUntil(random, difficulty) {
       `Count on to ${then}: ${countHours(now, now + hours)}.`,
       `You counted ${hours} hours.`,
     ],
-    mistakes: { countsTheStartMark: hours + 1, givesKnownPart: [then, now] },
+    mistakes: { countsMarksNotHops: hours + 1, givesKnownPart: [then, now] },
   };
 }
 
