@@ -1,4 +1,4 @@
-import { Card, ListRow, QueryState, Text } from '@/Components/Common';
+import { Card, QueryState, Text } from '@/Components/Common';
 import { AnswerList } from '@/Components/Dashboard/AnswerList';
 import { ReportScreen } from '@/Components/Dashboard/ReportScreen';
 import { ScoreRow } from '@/Components/Dashboard/ScoreRow';
@@ -7,19 +7,20 @@ import { useOpenReport, useReport } from '@/hooks/useReports';
 
 function UnitCard({ unit, open }) {
   const summary = <Text variant="caption">{`Grade ${unit.grade} · ${percentText(unit)}`}</Text>;
+  const practiced = unit.lessons.filter(({ total }) => total > 0);
+  const untouched = unit.lessons.filter(({ total }) => total === 0).map(({ title }) => title);
   return (
     <Card title={unit.title} action={summary}>
-      {unit.lessons.map(({ id, title, ...score }) =>
-        score.total ? (
-          <ScoreRow
-            key={id}
-            title={title}
-            score={score}
-            onPress={() => open('SessionLog', { title, filter: { lessonId: id } })}
-          />
-        ) : (
-          <ListRow key={id} title={title} subtitle="Not practiced" />
-        ),
+      {practiced.map(({ id, title, ...score }) => (
+        <ScoreRow
+          key={id}
+          title={title}
+          score={score}
+          onPress={() => open('SessionLog', { title, filter: { lessonId: id } })}
+        />
+      ))}
+      {untouched.length > 0 && (
+        <Text variant="caption">Not practiced: {untouched.join(' · ')}</Text>
       )}
     </Card>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, ListRow, Text } from '@/Components/Common';
 import { ProblemView } from '@/Components/Problem';
-import { colors, fontSizes, radii, space } from '@/theme';
+import { colors, fontSizes, radii, sizes, space } from '@/theme';
 import { AnswerChips } from './AnswerChips';
 import { waysToHelp } from './wording/waysToHelp';
 
@@ -38,7 +38,12 @@ export function HelpCard({ dashboard, open }) {
 }
 
 const styles = StyleSheet.create({
-  way: { gap: space.sm, marginBottom: space.sm },
+  way: {
+    gap: space.sm,
+    paddingTop: space.md,
+    borderTopWidth: sizes.border,
+    borderColor: colors.raised,
+  },
   example: {
     gap: space.sm,
     padding: space.md,

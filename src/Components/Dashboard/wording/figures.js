@@ -16,7 +16,7 @@ export const countText = ({ correct, total }) =>
 export const isWeak = (score) => percentOf(score) < WEAK_UNDER_PERCENT;
 
 export const durationText = (seconds) =>
-  seconds > 0 && seconds < 60 ? `${seconds} s` : `${Math.round(seconds / 60)} min`;
+  seconds > 0 && seconds < 60 ? `${seconds}\u00a0s` : `${Math.round(seconds / 60)}\u00a0min`;
 
 export const listText = (items) =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : `${items[0]}`;
@@ -29,7 +29,7 @@ export function dayText(day, today) {
   return day === shiftDay(today, -1) ? 'Yesterday' : dateText(day, today);
 }
 
-export const KIND_NAMES = {
+const KIND_NAMES = {
   daily: 'Daily',
   extra: 'Extra',
   review: 'Review',
