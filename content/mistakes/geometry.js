@@ -11,6 +11,12 @@ export default {
     tryAtHome:
       'Turn a paper square slowly, and ask at each stop what has changed and what has not.',
   },
+  morePiecesAreBigger: {
+    title: 'Thinks that more pieces means bigger pieces',
+    explanation: 'Your child says that fourths are bigger than halves, because 4 is more than 2.',
+    tryAtHome:
+      'Cut one slice of toast into halves and another into fourths, and ask which piece is bigger.',
+  },
   mixesSolidParts: {
     title: 'Mixes up faces, edges and corners',
     explanation: 'Asked for one part of a solid, your child counts another.',

@@ -98,7 +98,7 @@ function buildingStory(random, difficulty) {
     prompt: `${count(each, piece)} make ${an(whole)}. ${random.person()} makes ${count(made, whole)}. How many ${plural(piece)} is that?`,
     answer: total,
     steps: [`Each ${whole} takes ${each}.`, `${Array(made).fill(each).join(' + ')} = ${total}`],
-    mistakes: { addsTheNumbersShown: each + made, countsOnePart: each },
+    mistakes: { addsInsteadOfMultiplying: each + made, countsOnePart: each },
   };
 }
 

@@ -48,7 +48,7 @@ function friendlyPair(random, difficulty) {
   const numbers =
     difficulty === 1 ? [first, pair - first, ...others] : [first, ...others, pair - first];
   return {
-    prompt: `First add the two whose ones make 10.\n${numbers.join(' + ')} = ?`,
+    prompt: `First add two numbers whose ones make 10.\n${numbers.join(' + ')} = ?`,
     answer: total,
     steps: [
       `You can add in any order. Start with ${plus(first, pair - first)}.`,

@@ -14,7 +14,7 @@ const byRows = (columns, rows) => ({
     `${Array(rows).fill(columns).join(' + ')} = ${columns * rows}`,
   ],
   mistakes: {
-    addsTheNumbersShown: columns + rows,
+    addsInsteadOfMultiplying: columns + rows,
     offByOneGroup: [columns * (rows - 1), columns * (rows + 1)],
   },
 });

@@ -57,7 +57,7 @@ function lShapeArea(random, difficulty) {
     answer: tall + low,
     steps: [
       !isCut &&
-        `Cut it into a tall part and a low part. The low part's length is ${width} − ${arm} = ${width - arm}.`,
+        `Cut it into a tall part and a low part. The low part’s length is ${width} − ${arm} = ${width - arm}.`,
       `The tall part: ${product([arm, height])}.`,
       `The low part: ${product([width - arm, foot])}.`,
       `${tall} + ${low} = ${tall + low}`,
@@ -84,8 +84,8 @@ function twoPartsStory(random, difficulty) {
   return {
     story: true,
     prompt: takesAway
-      ? `${random.person()}'s ${place} is ${big}. A ${hole} takes up ${small} of it. What area is left?`
-      : `${random.person()}'s ${place} is made of two rectangles. One is ${big}. The other is ${small}. What is its area?`,
+      ? `${random.person()}’s ${place} is ${big}. A ${hole} takes up ${small} of it. What area is left?`
+      : `${random.person()}’s ${place} is made of two rectangles. One is ${big}. The other is ${small}. What is its area?`,
     unit: `${unit}²`,
     answer,
     steps: [
@@ -94,7 +94,7 @@ function twoPartsStory(random, difficulty) {
     ],
     mistakes: {
       stopsAfterOneStep: first,
-      addsTheNumbersShown: sum(sizes.flat()),
+      addsInsteadOfMultiplying: sum(sizes.flat()),
       addsInsteadOfSubtracting: first + second,
     },
   };

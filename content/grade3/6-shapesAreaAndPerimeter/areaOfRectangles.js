@@ -31,7 +31,7 @@ function areaStory(random, difficulty) {
   const [size, { thing, unit }] = [anySize(random, difficulty), random.pick(FLAT_THINGS)];
   return {
     story: true,
-    prompt: `${random.person()}'s ${thing} is a rectangle ${size[0]} ${unit} long and ${size[1]} ${unit} wide. What is its area?`,
+    prompt: `${random.person()}’s ${thing} is a rectangle ${size[0]} ${unit} long and ${size[1]} ${unit} wide. What is its area?`,
     ...areaOf(size, unit),
   };
 }

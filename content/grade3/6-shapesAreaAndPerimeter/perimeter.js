@@ -63,7 +63,7 @@ function borderStory(random, difficulty) {
   const size = anySize(random, difficulty).map((side) => side + level(difficulty, 0, 0, 4));
   return {
     story: true,
-    prompt: `${random.person()}'s ${thing} is a rectangle ${size[0]} ${unit} long and ${size[1]} ${unit} wide. How much ${edge} goes all the way around it?`,
+    prompt: `${random.person()}’s ${thing} is a rectangle ${size[0]} ${unit} long and ${size[1]} ${unit} wide. How much ${edge} goes all the way around it?`,
     ...aroundRectangle(size, unit),
   };
 }

@@ -13,7 +13,8 @@ function joinAngles(random, difficulty) {
   const sizes = range(1, level(difficulty, 2, 2, 3)).map(() =>
     anyAngle(random, difficulty, 30, 80),
   );
-  if (sum(sizes) >= 180) return null;
+  // A total of 90 could be read off the picture, or its spoken label, without adding.
+  if (sum(sizes) >= 180 || sum(sizes) === 90) return null;
   return {
     prompt: 'What do these angles measure together?',
     figure: adjacentAngles(sizes, inDegrees(sizes)),

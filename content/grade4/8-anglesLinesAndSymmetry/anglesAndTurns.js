@@ -78,7 +78,7 @@ function clockHandStory(random, difficulty) {
   const [chunk, degrees] = difficulty === 1 ? [15, 90] : [5, 30];
   return {
     story: true,
-    prompt: `${random.person()} ${random.pick(['reads', 'draws', 'skates', 'bakes'])} for ${minutes} minutes. How many degrees does the clock's minute hand turn?`,
+    prompt: `${random.person()} ${random.pick(['reads', 'draws', 'skates', 'bakes'])} for ${minutes} minutes. How many degrees does the clock’s minute hand turn?`,
     unit: '°',
     answer: minutes * 6,
     steps: [

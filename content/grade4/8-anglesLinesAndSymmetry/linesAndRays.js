@@ -71,7 +71,7 @@ function nameThePath(random, difficulty) {
 
 const PAIRS = {
   parallel: 'They stay the same distance apart and never meet, so they are parallel.',
-  perpendicular: 'They cross at a right angle, so they are perpendicular.',
+  perpendicular: 'The small square marks a right angle, so they are perpendicular.',
   neither: 'They meet if they go on far enough, but not at a right angle.',
 };
 
@@ -91,6 +91,8 @@ function nameThePair(random, difficulty) {
       lines: [
         pathThrough([0, 0], turn, 'line', 3),
         pathThrough(toward(turn + 90, isApart ? 2 : 0), turn + between, 'line', 3),
+        // A right angle can't be told by eye, so a stretch of the first line carries its mark.
+        ...(between === 90 ? [{ from: toward(turn, 2), to: [0, 0], rightAngle: true }] : []),
       ],
       alt: isApart
         ? `Two lines that ${between ? 'get closer at one end' : 'stay the same distance apart'}.`

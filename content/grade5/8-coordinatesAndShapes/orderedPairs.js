@@ -48,7 +48,7 @@ function robotStory(random, difficulty) {
   const [first, second] = along(axis);
   return {
     story: true,
-    prompt: `${random.person()}'s robot starts at the origin. It goes ${list(moves.map(({ way, size }) => `${size} ${way}`))}. What is its ${'xy'[axis]}-coordinate now?`,
+    prompt: `${random.person()}’s robot starts at the origin. It goes ${list(moves.map(({ way, size }) => `${size} ${way}`))}. What is its ${'xy'[axis]}-coordinate now?`,
     answer: end[axis],
     steps: [
       `The origin is (0, 0). Only moves ${axis ? 'up and down change y' : 'right and left change x'}.`,
@@ -57,7 +57,7 @@ function robotStory(random, difficulty) {
     ],
     mistakes: {
       mixesUpTheAxes: end[1 - axis],
-      addsTheNumbersShown: sum(moves.map(({ size }) => size)),
+      usesUnneededNumber: sum(moves.map(({ size }) => size)),
     },
   };
 }

@@ -12,13 +12,15 @@ function countTheNames(random, difficulty) {
   const offered = random.sample(Object.keys(FAMILIES), level(difficulty, 3, 4, 5));
   const fitting = offered.filter((family) => FAMILIES[family].has(QUADRILATERALS[name]));
   if (fitting.length === 0) return null;
+  const failing = offered.find((family) => !fitting.includes(family));
   return {
     prompt: `How many of these names fit it: ${offered.join(', ')}?`,
     figure: markedQuadrilateral(random, name, difficulty),
     answer: fitting.length,
     steps: [
       `It has ${FAMILIES[name]?.rule ?? '4 sides, but not 2 pairs of parallel sides'}.`,
-      `So it is ${list(fitting.map(an))}. That makes ${fitting.length}.`,
+      failing && `It is not ${an(failing)}, which needs ${FAMILIES[failing].rule}.`,
+      `Of these names, it is ${list(fitting.map(an))}. That makes ${fitting.length}.`,
     ],
     mistakes: { keepsShapeNamesApart: 1, turnsShapeRuleAround: name in FAMILIES && offered.length },
   };

@@ -17,7 +17,7 @@ function applyTheProperty(random, difficulty) {
       difficulty,
       'This is a rhombus. What is the perimeter?',
       'This is a parallelogram. What is the perimeter?',
-      `This parallelogram's perimeter is ${around} ${unit}. What is the missing length?`,
+      `This parallelogram’s perimeter is ${around} ${unit}. What is the missing length?`,
     ),
     figure: drawingOf({
       points: leaning(base, side, random.int(11, 14) * 5),
@@ -51,7 +51,7 @@ function frameStory(random, difficulty) {
     const around = 2 * side + base;
     return {
       story: true,
-      prompt: `${opening} an isosceles triangle, ${around} cm around. Its one short side is ${base} cm. How long is each other side?`,
+      prompt: `${opening} an isosceles triangle, ${around} cm around. Its one short side is ${base} cm. How long is each of the other two?`,
       unit: 'cm',
       answer: side,
       steps: [
@@ -99,15 +99,15 @@ function alwaysOrSometimes(random, difficulty) {
   );
   const answer = (!exception && 'always') || (example ? 'sometimes' : 'never');
   const reasons = {
-    always: `Any such shape must have ${rule}.`,
+    always: `Try to draw one without ${rule}. You cannot, so it is always true.`,
     sometimes: `It can have ${rule}, as ${an(example ?? family)} does, but it does not have to.`,
-    never: `No such shape can have ${rule}.`,
+    never: `Try to draw one with ${rule}. You cannot, so it is never true.`,
   };
   return {
     prompt:
       difficulty === 3
-        ? `When is ${an(family)} also ${an(other)}?`
-        : `When does ${an(family)} have ${rule}?`,
+        ? `How often is this true?\nA ${family} is also ${an(other)}.`
+        : `How often is this true?\nA ${family} has ${rule}.`,
     answer,
     choices: Object.keys(reasons),
     steps: [

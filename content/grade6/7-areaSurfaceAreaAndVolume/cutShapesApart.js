@@ -59,7 +59,7 @@ function plotStory(random, difficulty) {
   ]);
   return {
     story: true,
-    prompt: `${random.person()}'s ${place} is a trapezoid. Its parallel sides are ${top} ${unit} and ${base} ${unit} long, and ${height} ${unit} apart. What is its area?`,
+    prompt: `${random.person()}’s ${place} is a trapezoid. Its parallel sides are ${top} ${unit} and ${base} ${unit} long, and ${height} ${unit} apart. What is its area?`,
     unit: `${unit}²`,
     ...worked,
   };

@@ -40,7 +40,7 @@ function cubeSurface(random, difficulty) {
       answer: edge,
       steps: [
         `A cube has 6 equal faces: ${6 * face} ÷ 6 = ${face}.`,
-        `Each face is a square, and ${edge} × ${edge} = ${face}.`,
+        `Each face is a square, and ${edge} × ${edge} = ${face}, so each edge is ${edge} ${unit}.`,
       ],
       mistakes: { stopsAfterOneStep: face },
     };

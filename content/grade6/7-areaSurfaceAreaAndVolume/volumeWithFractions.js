@@ -60,7 +60,7 @@ function containerStory(random, difficulty) {
   ]);
   return {
     story: true,
-    prompt: `${random.person()}'s ${thing} measures ${inUnit(unit, written(edges)).join(' by ')}. What is its volume?`,
+    prompt: `${random.person()}’s ${thing} measures ${inUnit(unit, written(edges)).join(' by ')}. What is its volume?`,
     ...volumeOf(edges, unit),
   };
 }

@@ -113,8 +113,8 @@ const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seven
 /** Says which of several shapes are the ones to count. */
 export function whichOnes(matches) {
   const places = matches.flatMap((isMatch, index) => (isMatch ? [ORDINALS[index]] : []));
-  const which = places.length === 1 ? `only the ${places[0]} one fits` : `the ${list(places)} fit`;
-  return `Check each one, left to right: ${which}. That makes ${places.length}.`;
+  const which = places.length === 1 ? `only the ${places[0]} one` : `the ${list(places)}`;
+  return `Check each one, left to right. Count ${which}. That makes ${places.length}.`;
 }
 
 export const howMany = (items, fits) => items.filter(fits).length;

@@ -168,7 +168,7 @@ export const bestName = (names) => (random, difficulty) => {
   const drawn =
     name === 'quadrilateral' ? random.pick(['kite', 'trapezoid', 'right trapezoid']) : name;
   return {
-    prompt: 'Which of these names fits this shape most exactly?',
+    prompt: 'Which name fits this shape and tells the most about it?',
     figure: markedQuadrilateral(random, drawn, difficulty),
     answer: name,
     choices: names,

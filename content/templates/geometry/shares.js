@@ -141,7 +141,7 @@ const biggerShare = (cuts) => (random, difficulty) => {
       `${people[0]} makes ${parts[0]} pieces. ${people[1]} makes ${parts[1]}.`,
       `More pieces means smaller pieces, so ${people[winner]} has the ${size} ones.`,
     ],
-    mistakes: { biggerBottomIsBigger: people[1 - winner].name },
+    mistakes: { morePiecesAreBigger: people[1 - winner].name },
   };
 };
 

@@ -83,7 +83,7 @@ function howOften({ match: [, family, name, features] }) {
 }
 
 export default [
-  onPrompt(/^When \w+ a (\w+) (?:also a (\w+)|have (.+))\?/, howOften),
+  onPrompt(/^How often is this true\?\sA (\w+) (?:is also a (\w+)|has (.+))\./, howOften),
   onShapes(/How many (side|corner|angle)s (does it have|in all)/, (shapes) => shapes.flat().length),
   onShapes(/does A have than B/, ([first, second]) => first.length - second.length),
   onShapes(/pairs of parallel sides does/, ([points]) => parallelPairs(points)),
@@ -94,7 +94,7 @@ export default [
   onShapes(/^Why is this/, ([points], _, choices) =>
     choices.filter((reason) => reason.includes(points.length)),
   ),
-  onShapes(/most exactly/, ([points]) =>
+  onShapes(/tells the most/, ([points]) =>
     [...Object.keys(DEFINITIONS), 'quadrilateral'].find((name) => isA(name, points)),
   ),
   onShapes(
@@ -135,7 +135,9 @@ export default [
   onPrompt(/sticks are left/, ({ prompt, numbers }) => numbers[0].sub(sidesNamedIn(prompt))),
   onPrompt(/sticks is that/, ({ prompt }) => sidesNamedIn(prompt)),
   onPrompt(/How long is each side/, ({ prompt, numbers }) => numbers[0].div(sidesNamedIn(prompt))),
-  onPrompt(/isosceles.*each other side/, ({ numbers: [around, base] }) => around.sub(base).div(2)),
+  onPrompt(/isosceles.*each of the other two/, ({ numbers: [around, base] }) =>
+    around.sub(base).div(2),
+  ),
   onPrompt(/^\d+ [a-z ]+ make an? |rows and \d+ columns/, ({ numbers: [each, times] }) =>
     each.mul(times),
   ),
