@@ -9,9 +9,15 @@ function markPassed(progress, unitId) {
   return { ...progress, passedUnitIds: [...new Set([...progress.passedUnitIds, unitId])] };
 }
 
-function weakestUnit({ topGradeScoreByUnit }, units) {
-  const accuracy = ({ id }) => topGradeScoreByUnit[id].correct / topGradeScoreByUnit[id].total;
-  return units.reduce((weakest, unit) => (accuracy(unit) < accuracy(weakest) ? unit : weakest));
+/** The unit's score starts afresh, so that one bad round long ago can't hold the child there. */
+function repeatWeakestUnit(progress, units) {
+  const scores = progress.topGradeScoreByUnit;
+  const accuracy = ({ id }) => scores[id].correct / Math.max(scores[id].total, 1);
+  const weakest = units.reduce((weaker, unit) =>
+    accuracy(unit) < accuracy(weaker) ? unit : weaker,
+  );
+  const topGradeScoreByUnit = { ...scores, [weakest.id]: { correct: 0, total: 0 } };
+  return enterUnit({ ...progress, topGradeScoreByUnit }, weakest);
 }
 
 function goOnAfterPass(progress, { course, day, sessionId }) {
@@ -21,8 +27,8 @@ function goOnAfterPass(progress, { course, day, sessionId }) {
   if (next) return noMove(enterUnit(progress, next));
 
   if (progress.grade === HIGHEST_GRADE) {
-    const unit = firstNotPassed(progress, units) ?? weakestUnit(progress, units);
-    return noMove(enterUnit(progress, unit));
+    const unit = firstNotPassed(progress, units);
+    return noMove(unit ? enterUnit(progress, unit) : repeatWeakestUnit(progress, units));
   }
   const finished = { ...progress, stage: 'passed', failedChecks: 0, passingSessionId: sessionId };
   return moveUpIfFinished(finished, { course, day });

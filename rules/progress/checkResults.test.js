@@ -114,5 +114,7 @@ describe('finishing a grade', () => {
     [20, 16, 18].forEach((score) => child.passUnit(score));
     assert.equal(child.progress.lessonId, 'g6-u2-l1');
     assert.deepEqual([child.adjustments, child.progress.passedUnitIds.length], [[], 3]);
+    child.passUnit(19);
+    assert.equal(child.progress.lessonId, 'g6-u3-l1');
   });
 });

@@ -9,7 +9,7 @@ const Label = (text) => (
 );
 
 const lineThrough = (points) => `M${points.map(({ x, y }) => `${x},${y}`).join('L')}`;
-const diamond = ({ x, y }, size) =>
+const diamond = (x, y, size) =>
   `M${x},${y - size}l${size},${size} ${-size},${size} ${-size},${-size}z`;
 
 function Axes({ layout: { yOf, points }, width, today }) {
@@ -44,7 +44,7 @@ function Axes({ layout: { yOf, points }, width, today }) {
   );
 }
 
-function MoveMark({ move, floor }) {
+function MoveMark({ move, layout: { floor, hasDots } }) {
   const color = isMoveUp(move) ? colors.mint : colors.amber;
   const { x, labelX, toGrade } = move;
   return (
@@ -53,10 +53,9 @@ function MoveMark({ move, floor }) {
         x1={x}
         x2={x}
         y1={MARGIN.top - 8}
-        y2={floor}
+        y2={labelX || hasDots ? floor : MARGIN.top}
         stroke={color}
         strokeDasharray="3 4"
-        opacity={labelX ? 1 : 0.4}
       />
       {labelX && (
         <Label x={labelX} y={13} textAnchor="middle" fill={color} fontFamily={fonts.strong}>
@@ -67,11 +66,16 @@ function MoveMark({ move, floor }) {
   );
 }
 
-export function AccuracyChart({ layout, width, selectedIndex, today }) {
-  const { points, trend, moves, floor, hasDots, runLength } = layout;
-  const line = lineThrough(trend);
+/** A diamond on the line for each check. In a crowded chart they lie along the floor instead. */
+function CheckMarks({ layout: { points, floor, hasDots } }) {
   const checks = points.filter(({ session }) => session.kind === 'unitCheck');
-  const checkSize = hasDots ? 7 : Math.max(5 - runLength / 2, 2);
+  const marks = checks.map(({ x, y }) => (hasDots ? diamond(x, y, 7) : diamond(x, floor, 3)));
+  return marks.length > 0 && <Path d={marks.join('')} fill={colors.sky} />;
+}
+
+export function AccuracyChart({ layout, width, selectedIndex, today }) {
+  const { points, trend, moves, floor, hasDots } = layout;
+  const line = lineThrough(trend);
   const selected = points[selectedIndex];
 
   return (
@@ -79,7 +83,7 @@ export function AccuracyChart({ layout, width, selectedIndex, today }) {
       <Axes layout={layout} width={width} today={today} />
       <Path d={`${line}V${floor}H${trend[0].x}z`} fill={colors.mint} fillOpacity={0.08} />
       {moves.map((move) => (
-        <MoveMark key={move.id} move={move} floor={floor} />
+        <MoveMark key={move.id} move={move} layout={layout} />
       ))}
       <Path
         d={line}
@@ -101,9 +105,7 @@ export function AccuracyChart({ layout, width, selectedIndex, today }) {
             strokeWidth={2}
           />
         ))}
-      {checks.length > 0 && (
-        <Path d={checks.map((point) => diamond(point, checkSize)).join('')} fill={colors.sky} />
-      )}
+      <CheckMarks layout={layout} />
       <Circle
         cx={selected.x}
         cy={selected.y}

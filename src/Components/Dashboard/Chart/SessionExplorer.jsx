@@ -49,7 +49,7 @@ export function SessionExplorer({ sessions, today, open }) {
         <View style={styles.notes}>
           <Text variant="caption">
             {percentText(sumScores(sessions))} over {countOf(sessions.length, 'session')}
-            {layout.runLength > 1 && `, drawn ${layout.runLength} at a time`}
+            {layout.runLength > 1 && ', smoothed'}
           </Text>
           {sessions.some(({ kind }) => kind === 'unitCheck') && (
             <View style={styles.key}>
@@ -68,7 +68,7 @@ export function SessionExplorer({ sessions, today, open }) {
 
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
-  legend: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.sm },
+  legend: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.xs },
   notes: { flex: 1 },
   key: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.xxs },
   diamond: {

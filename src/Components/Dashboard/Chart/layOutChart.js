@@ -47,7 +47,7 @@ export function layOutChart(sessions, width) {
     points,
     ...trendOf(sessions, xAt, yOf),
     moves: labelMoves(moves, width),
-    hasDots: plotWidth / last >= LEAST_DOT_SPACING,
+    hasDots: sessions.length <= TREND_POINTS && plotWidth / last >= LEAST_DOT_SPACING,
     indexAt: (x) => Math.min(Math.max(Math.round(((x - MARGIN.left) / plotWidth) * last), 0), last),
   };
 }
