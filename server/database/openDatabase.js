@@ -1,17 +1,31 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
-import { QueryTypes, Sequelize, Transaction } from 'sequelize';
+import { ConnectionError, QueryTypes, Sequelize, Transaction } from 'sequelize';
 import { defineModels } from '../models/index.js';
 
 // As psql does. The driver would fall back on $USER, which a service may not have.
 const userFor = ({ username, searchParams }) =>
   username || searchParams.get('user') || process.env.PGUSER || userInfo().username;
 
+/** Covers a connection that is cut while Sequelize is still setting it up. */
+class Client extends pg.Client {
+  constructor(config) {
+    super(config);
+    // Sequelize starts listening a moment too late, and an unheard error ends the process.
+    this.on('error', () => {});
+  }
+
+  // Only the setting-up query asks for a promise, and Sequelize would pass its error on unnamed.
+  query(...query) {
+    return super.query(...query)?.catch((error) => Promise.reject(new ConnectionError(error)));
+  }
+}
+
 /** Connects on first use, and again whenever a connection is lost. */
 export function openDatabase({ databaseUrl, poolSize = 1 }) {
   const sequelize = new Sequelize(databaseUrl, {
     username: userFor(new URL(databaseUrl)),
-    dialectModule: pg,
+    dialectModule: { ...pg, Client },
     logging: false,
     define: { underscored: true, timestamps: false },
     pool: { max: poolSize, acquire: 15_000, idle: 60_000 },
