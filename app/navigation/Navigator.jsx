@@ -1,6 +1,8 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/Components/Common/ErrorBoundary';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { colors } from '@/theme';
@@ -22,6 +24,19 @@ const linkingTo = (firstScreen) => ({
   },
 });
 
+/**
+ * One serves the whole stack, since one that mounts under an open keyboard never hears of it.
+ * The room that each screen leaves for the home bar goes behind the keyboard.
+ */
+function AboveKeyboard({ children }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
 /** A stack of `screens`, each `{ name, component, options, Guard }`. `openOn` starts atop the first. */
 export function Navigator({ screens, openOn, ...container }) {
   const firstScreen = screens[0].name;
@@ -37,7 +52,10 @@ export function Navigator({ screens, openOn, ...container }) {
       documentTitle={DOCUMENT_TITLE}
       {...container}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...motion }}>
+      <Stack.Navigator
+        layout={({ children }) => <AboveKeyboard>{children}</AboveKeyboard>}
+        screenOptions={{ headerShown: false, cardStyle: styles.fill, ...motion }}
+      >
         {screens.map(({ name, component, options, Guard }) => (
           <Stack.Screen
             key={name}
@@ -55,3 +73,5 @@ export function Navigator({ screens, openOn, ...container }) {
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,12 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/theme';
 
@@ -18,7 +11,7 @@ const WIDTHS = {
 };
 
 /**
- * A centered column, clear of notches and the keyboard. `header` and `footer` don't scroll.
+ * A centered column, clear of notches and system bars. `header` and `footer` don't scroll.
  * With `snug`, a tablet's footer follows the content instead of waiting far below it.
  */
 export function Screen({
@@ -48,25 +41,23 @@ export function Screen({
 
   return (
     <LinearGradient colors={GRADIENT} style={styles.fill}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <SafeAreaView role="main" style={styles.fill}>
-          {header && <View style={column}>{header}</View>}
-          {scroll ? (
-            <ScrollView
-              ref={scrollRef}
-              style={snug && isTablet && styles.snug}
-              keyboardShouldPersistTaps="handled"
-              refreshControl={refreshControl}
-              contentContainerStyle={[content, contentStyle]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[content, styles.fill, contentStyle]}>{children}</View>
-          )}
-          {footer && <View style={[column, styles.footer, styles.bottom]}>{footer}</View>}
-        </SafeAreaView>
-      </KeyboardAvoidingView>
+      <SafeAreaView role="main" style={styles.fill}>
+        {header && <View style={column}>{header}</View>}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            style={snug && isTablet && styles.snug}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[content, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[content, styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer && <View style={[column, styles.footer, styles.bottom]}>{footer}</View>}
+      </SafeAreaView>
     </LinearGradient>
   );
 }
