@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { colors, space } from '@/theme';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -19,7 +19,11 @@ export function Confirm({
   style,
   children,
 }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    // A small phone has no room for both the question and the keyboard.
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <Card style={[styles.card, style]}>
@@ -51,6 +55,6 @@ export function Confirm({
 const styles = StyleSheet.create({
   card: { borderColor: colors.line },
   words: { gap: space.xs },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  answer: { flexGrow: 1, minWidth: '40%' },
+  answers: { flexDirection: 'row', gap: space.sm },
+  answer: { flex: 1 },
 });

@@ -53,7 +53,13 @@ export function Tactile({
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: sizes.target, minHeight: sizes.target, userSelect: 'none' },
+  // A row: on a phone, a face that grew downward would take all the height that the screen has left.
+  target: {
+    flexDirection: 'row',
+    minWidth: sizes.target,
+    minHeight: sizes.target,
+    userSelect: 'none',
+  },
   base: { position: 'absolute', top: TRAVEL, right: 0, bottom: 0, left: 0 },
   face: {
     flexGrow: 1,
