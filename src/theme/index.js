@@ -42,6 +42,13 @@ export const fontSizes = {
   score: 64,
 };
 
+/** How far text follows the phone's text size where it is large already, or has no more room. */
+export const FITTED_FONT_SCALE = 1.3;
+
+/** Small text may double. Larger text grows less, so that a word still fits across a phone. */
+export const mostFontScale = (fontSize) =>
+  Math.min(2, Math.max(FITTED_FONT_SCALE, fontSizes.key / fontSize));
+
 export const space = { xxs: 2, xs: 4, tight: 6, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 
 export const radii = { chip: 12, button: 16, card: 20, round: 999 };

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, sizes, space } from '@/theme';
+import { colors, FITTED_FONT_SCALE, sizes, space } from '@/theme';
 import { Icon } from './Icon';
 import { Tactile } from './Tactile';
 import { Text } from './Text';
@@ -25,7 +25,13 @@ export function Button({ title, variant = 'primary', icon, busy, disabled, style
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {icon && !busy && <Icon name={icon} size={20} color={ink} />}
-      <Text variant="button" color={ink} center style={styles.title}>
+      <Text
+        variant="button"
+        color={ink}
+        center
+        maxFontSizeMultiplier={FITTED_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
     </Tactile>
@@ -37,7 +43,7 @@ const styles = StyleSheet.create({
   face: {
     flexDirection: 'row',
     gap: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },
   title: { flexShrink: 1 },

@@ -1,16 +1,18 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '@/hooks/useLargeText';
 import { colors, radii, sizes, space } from '@/theme';
 import { Text } from './Text';
 
 export function Card({ title, action, style, children, ...view }) {
+  const isStacked = useLargeText();
   return (
     <View style={[styles.card, style]} {...view}>
       {title && (
-        <View style={styles.top}>
-          <Text variant="title" role="heading" aria-level={2} style={styles.title}>
+        <View style={isStacked ? styles.stackedTop : styles.top}>
+          <Text variant="title" role="heading" aria-level={2} style={!isStacked && styles.title}>
             {title}
           </Text>
-          {action && <View style={styles.action}>{action}</View>}
+          {action && <View style={!isStacked && styles.action}>{action}</View>}
         </View>
       )}
       {children}
@@ -28,6 +30,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stackedTop: { alignItems: 'flex-start' },
   title: { flex: 1 },
   action: { marginVertical: -space.md },
 });

@@ -72,7 +72,12 @@ export function Field({ control, name, label, hint, aside, kind = 'text', ...inp
 
 const styles = StyleSheet.create({
   field: { gap: space.tight },
-  labels: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '@/hooks/useLargeText';
 import { sizes, space } from '@/theme';
 import { Flat } from './Flat';
 import { Icon, IconBadge } from './Icon';
@@ -6,14 +7,16 @@ import { Text } from './Text';
 
 /** With `onPress` the whole row is one button, and ends in a chevron. */
 export function ListRow({ title, subtitle, icon, tone, left, right, onPress, style, ...flat }) {
+  const isStacked = useLargeText();
   const content = (
     <>
       {icon ? <IconBadge name={icon} tone={tone} /> : left}
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {isStacked && right && <View style={styles.beneath}>{right}</View>}
       </View>
-      {right}
+      {!isStacked && right}
     </>
   );
 
@@ -28,5 +31,6 @@ export function ListRow({ title, subtitle, icon, tone, left, right, onPress, sty
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: sizes.target },
+  beneath: { alignSelf: 'flex-start' },
   words: { flex: 1, gap: space.xxs },
 });

@@ -1,10 +1,11 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { colors, fonts, fontSizes } from '@/theme';
+import { colors, fonts, fontSizes, mostFontScale } from '@/theme';
 
 /** `color` names a theme color. */
 export function Text({ variant = 'body', color, center, style, ...text }) {
   return (
     <NativeText
+      maxFontSizeMultiplier={mostFontScale(styles[variant].fontSize)}
       style={[styles[variant], color && { color: colors[color] }, center && styles.center, style]}
       {...text}
     />

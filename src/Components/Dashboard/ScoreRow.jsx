@@ -1,17 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { Flat, Icon, ProgressBar, Text } from '@/Components/Common';
+import { useLargeText } from '@/hooks/useLargeText';
 import { sizes, space } from '@/theme';
 import { countText, isWeak, percentText } from './wording/figures';
 
 /** A chapter's or lesson's accuracy as a bar. A score that `isThin` is not colored as a verdict. */
 export function ScoreRow({ title, score, onPress }) {
+  const isStacked = useLargeText();
   const verdict = isWeak(score) ? 'amber' : 'mint';
   const color = score.isThin ? 'muted' : verdict;
   return (
     <Flat onPress={onPress} style={styles.row}>
       <View style={styles.body}>
-        <View style={styles.words}>
-          <Text variant="strong" style={styles.title}>
+        <View style={[styles.words, isStacked && styles.wraps]}>
+          <Text variant="strong" style={isStacked ? styles.ownLine : styles.title}>
             {title}
           </Text>
           <Text variant="caption">{countText(score)}</Text>
@@ -31,6 +33,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   body: { flex: 1, gap: space.tight },
   words: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wraps: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   title: { flex: 1 },
+  ownLine: { width: '100%' },
   percent: { minWidth: sizes.badge, textAlign: 'right' },
 });

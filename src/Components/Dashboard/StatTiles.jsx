@@ -1,17 +1,19 @@
 import { WEEKLY_TARGET } from '@tenleaf/rules';
 import { StyleSheet, View } from 'react-native';
 import { Card, Flat, Icon, Text } from '@/Components/Common';
+import { useLargeText } from '@/hooks/useLargeText';
 import { fontSizes, space } from '@/theme';
 import { countOf } from '@/utils/plural';
 import { countText, durationText, percentOf, percentText } from './wording/figures';
 
 function Tile({ name, value, notes, change, onPress }) {
+  const isStacked = useLargeText();
   const label = [name, value === '—' ? null : value, ...notes, change?.label]
     .filter(Boolean)
     .join(', ');
   return (
-    <Flat label={label} onPress={onPress} style={styles.fill}>
-      <Card style={[styles.fill, styles.tile]}>
+    <Flat label={label} onPress={onPress} style={!isStacked && styles.fill}>
+      <Card style={styles.tile}>
         <Text variant="caption">{name}</Text>
         <Text variant="heading">{value}</Text>
         {notes.map((note) => (
@@ -62,6 +64,7 @@ function AccuracyTile({ name, now, before, open }) {
 }
 
 export function StatTiles({ dashboard: { accuracy, week }, open }) {
+  const isStacked = useLargeText();
   const besideTheDots = [
     week.review && `+ ${countOf(week.review, 'review')}`,
     week.unitCheck && `+ ${countOf(week.unitCheck, 'check')}`,
@@ -69,7 +72,7 @@ export function StatTiles({ dashboard: { accuracy, week }, open }) {
   ].filter(Boolean);
 
   return (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, !isStacked && styles.across]}>
       <AccuracyTile
         name="7 days"
         now={accuracy.last7Days}
@@ -96,8 +99,9 @@ export function StatTiles({ dashboard: { accuracy, week }, open }) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: space.sm },
+  tiles: { gap: space.sm },
+  across: { flexDirection: 'row' },
   fill: { flex: 1 },
-  tile: { gap: space.xxs, padding: space.md, paddingRight: space.xs },
+  tile: { flexGrow: 1, gap: space.xxs, padding: space.md, paddingRight: space.xs },
   change: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
 });
