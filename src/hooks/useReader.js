@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { openReader } from '@/services/speech';
 
 /**
  * The read-aloud voice, once one is found. It reads `automaticText` whenever that changes, and falls
- * silent when the screen closes. Never give it a child's nickname.
+ * silent when the screen or the app is left. Never give it a child's nickname.
  */
 export function useReader(automaticText) {
   const [reader, setReader] = useState(null);
@@ -12,7 +13,17 @@ export function useReader(automaticText) {
     openReader().then(setReader);
   }, []);
 
-  useEffect(() => () => void reader?.stop(), [reader]);
+  useEffect(() => {
+    if (!reader) return undefined;
+    const changes = AppState.addEventListener(
+      'change',
+      (state) => state === 'background' && reader.stop(),
+    );
+    return () => {
+      changes.remove();
+      reader.stop();
+    };
+  }, [reader]);
 
   useEffect(() => {
     if (automaticText) reader?.sayNext(automaticText);

@@ -2,7 +2,8 @@ import { toSpeech } from '@tenleaf/rules/text';
 import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
 import { Platform } from 'react-native';
 
-const MANNER = { language: 'en-US', rate: 0.9 };
+// On an iPhone the app's own audio session is muted by the silent switch, and ends any music.
+const MANNER = { language: 'en-US', rate: 0.9, useApplicationAudioSession: false };
 
 async function findVoice() {
   if (Platform.OS !== 'web') return {};

@@ -10,8 +10,8 @@ const PICTURE_SIZE = 80;
 
 export function LoadingState({ label = 'Loading' }) {
   return (
-    <View style={styles.state}>
-      <ActivityIndicator size="large" color={colors.mint} aria-label={label} />
+    <View accessible role="progressbar" aria-label={label} style={styles.state}>
+      <ActivityIndicator aria-hidden size="large" color={colors.mint} />
     </View>
   );
 }
