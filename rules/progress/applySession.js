@@ -24,6 +24,10 @@ function tallyTopGrade(progress, { grade, unitId }, score) {
 }
 
 function applyPractice(progress, { course, history, planned, session, kind, score }) {
+  // The child may be back in its grade by now, but it says nothing of how they are doing there.
+  const hasMovedSince = progress.lastMoveDay !== null && session.day < progress.lastMoveDay;
+  if (hasMovedSince) return { progress };
+
   let next = progress;
   if (planned.unitId === progress.unitId) {
     next = advanceInUnit(next, { ...planned, course, history, kind, score });

@@ -58,6 +58,18 @@ describe('the window of three sessions', () => {
     assert.deepEqual(child.progress, { ...before, sessionsPlayed: sessionsPlayed + 1 });
   });
 
+  test('leaves out sessions played before the child left this grade and came back', () => {
+    const child = testChild(3);
+    child.passUnit();
+    const inADrawer = child.plan(child.day);
+    child.sleep();
+    child.play(10, 10, 10);
+    child.sleep();
+    const { sessionsPlayed, ...before } = child.play(0, 0, 0).progress;
+    inADrawer.forEach((planned) => child.send(planned, 2, { day: A_MONDAY }));
+    assert.deepEqual(child.progress, { ...before, sessionsPlayed: sessionsPlayed + 2 });
+  });
+
   test('leaves out a session in which most problems could not be drawn', () => {
     const child = testChild(3);
     const planned = child.next();
