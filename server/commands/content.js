@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { buildCourse } from '@tenleaf/content';
+import { doubtedAnswers } from '@tenleaf/content/doubts';
 import { Command } from 'commander';
 import { readCourseFile } from '../authoring/courseFile.js';
 import { exportCourse } from '../authoring/exportCourse.js';
@@ -21,6 +22,10 @@ async function check(path) {
   const sizes = { unit: units, lesson: lessons, problem: problemsOf(lessons) };
   const counts = Object.entries(sizes).map(([noun, { length }]) => countOf(length, noun));
   console.log(`The file is sound: ${counts.join(', ')}.`);
+  // A solver can misread an author's wording, so these don't stop a load.
+  for (const doubt of doubtedAnswers(file.course)) {
+    console.log(`Look again at ${file.locate(doubt)}: it ${doubt.message}`);
+  }
   return file;
 }
 

@@ -20,6 +20,17 @@ test('check needs no database, and load says that it does', async () => {
   assert.match(stderr, /^DATABASE_URL must be/);
 });
 
+test('check points at an answer that was not changed along with its sum', async () => {
+  const { stdout: csv } = await content('export', '--unit', 'g1-u1', '--csv');
+  const rows = csv.replace(/,\d \+ \d = \?,\d+,/, ',40 + 5 = ?,44,');
+  const { code, stdout } = await run(['check', folder.write('slip.csv', rows)]);
+  assert.equal(code, 0);
+  const doubts = stdout.match(/^Look again.*/gm).map((line) => line.replace(/row \d+/, 'row N'));
+  assert.deepEqual(doubts, [
+    'Look again at row N, column answer: it is 44, but a second way gives 45',
+  ]);
+});
+
 test('the whole built-in course is exported as JSON, with no database', async () => {
   const [builtIn, stored] = await Promise.all([run(['export', '--built-in']), content('export')]);
   const { units } = JSON.parse(builtIn.stdout);
