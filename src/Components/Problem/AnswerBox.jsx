@@ -2,13 +2,18 @@ import { entryToText } from '@tenleaf/rules';
 import { StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Flat } from '@/Components/Common';
-import { colors, fonts, fontSizes, radii, sizes, space, tones } from '@/theme';
+import { colors, FITTED_FONT_SCALE, fonts, fontSizes, radii, sizes, space, tones } from '@/theme';
 import { leadsNumber, withTrueMinus } from './answerText';
 import { Stacked } from './Stacked';
 
 const TYPING = { ink: colors.mint, wash: 'transparent' };
 const BOX_NAMES = { whole: 'Whole number', top: 'Top number', bottom: 'Bottom number' };
 const FRAME_WIDTH = 3;
+
+// Digits are large and sized to their box: any larger, a number would break over two lines.
+const Digits = ({ style, ...text }) => (
+  <Text allowFontScaling={false} style={[styles.digits, style]} {...text} />
+);
 
 function OneBox({ entry, paint, height }) {
   const text = withTrueMinus(entryToText(entry));
@@ -26,14 +31,9 @@ function OneBox({ entry, paint, height }) {
       aria-label={`Your answer: ${text || 'empty'}`}
       style={[styles.box, frame]}
     >
-      <Text
-        style={[
-          styles.digits,
-          { fontSize, lineHeight: Math.round(fontSize * 1.25), color: paint.ink },
-        ]}
-      >
+      <Digits style={{ fontSize, lineHeight: Math.round(fontSize * 1.25), color: paint.ink }}>
         {text}
-      </Text>
+      </Digits>
     </View>
   );
 }
@@ -52,14 +52,14 @@ function StackedBoxes({ entry, paint, isAnswered, onChoose }) {
           { borderColor: isLit ? paint.ink : colors.line, backgroundColor: paint.wash },
         ]}
       >
-        <Text style={[styles.digits, { color: paint.ink }]}>{entry[box]}</Text>
+        <Digits style={{ color: paint.ink }}>{entry[box]}</Digits>
       </Flat>
     );
   }
 
   return (
     <>
-      {entry.negative && <Text style={[styles.digits, { color: paint.ink }]}>−</Text>}
+      {entry.negative && <Digits style={{ color: paint.ink }}>−</Digits>}
       {(entry.whole !== '' || entry.box === 'whole') && renderBox('whole')}
       <Stacked
         top={renderBox('top')}
@@ -76,7 +76,11 @@ function StackedBoxes({ entry, paint, isAnswered, onChoose }) {
 export function AnswerBox({ entryStore, unit, verdict, height }) {
   const entry = useStore(entryStore);
   const paint = verdict ? tones[verdict.tone] : TYPING;
-  const unitText = unit ? <Text style={styles.unit}>{unit}</Text> : null;
+  const unitText = unit ? (
+    <Text maxFontSizeMultiplier={FITTED_FONT_SCALE} style={styles.unit}>
+      {unit}
+    </Text>
+  ) : null;
 
   return (
     <View style={styles.row}>

@@ -11,11 +11,12 @@ import { RIGHT, verdictOnChoice } from './verdicts';
 const TILE_EDGES = 2 * (sizes.border + space.sm);
 
 /** Two or three to a row where the words stay large enough, and otherwise a list. */
-function arrange({ choices, choiceFigures, figure }, { width, gap, tile, key }) {
+function arrange({ choices, choiceFigures, figure }, { width, gap, tile, key, leastText }) {
   const ems = Math.max(...choices.map(textWidth));
   const roomIn = (columns) => (width + gap) / columns - gap - TILE_EDGES;
   const across = choices.length === 3 ? 3 : 2;
-  const columns = choiceFigures || roomIn(across) / ems >= fontSizes.title ? across : 1;
+  const columns =
+    choiceFigures || roomIn(across) / ems >= Math.max(fontSizes.title, leastText) ? across : 1;
   const isList = columns === 1;
 
   const growth = choiceFigures && !figure ? 1.5 : 1;
@@ -23,9 +24,7 @@ function arrange({ choices, choiceFigures, figure }, { width, gap, tile, key }) 
   const tallest = (height - space.lg) / (choices.some(hasFraction) ? 2.2 : 1.25);
   const most = Math.min(tallest, isList ? fontSizes.heading : fontSizes.brand);
   const room = roomIn(columns) - (isList ? 2 * space.xl : 0);
-  const size = choiceFigures
-    ? fontSizes.body
-    : sizeToFit(ems, room, fontSizes.body, Math.floor(most));
+  const size = choiceFigures ? leastText : sizeToFit(ems, room, leastText, Math.floor(most));
   return { isList, height, size, room, tileWidth: Math.floor(roomIn(columns) + TILE_EDGES) };
 }
 
@@ -69,6 +68,7 @@ export function ChoiceTiles({ problem, layout, given, onChoose, onFigureFail }) 
         <MathText
           text={choice}
           size={size}
+          isFitted
           color={verdict?.tone ?? (figure ? 'muted' : 'text')}
           center
           style={styles.words}

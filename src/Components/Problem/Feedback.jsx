@@ -37,7 +37,8 @@ export function Feedback({ problem, verdict, layout, onNext }) {
         <Icon name={verdict.icon} color={verdict.tone} />
         <MathText
           text={text}
-          size={sizeToFit(textWidth(text), room, fontSizes.body, fontSizes.heading)}
+          size={sizeToFit(textWidth(text), room, layout.leastText, fontSizes.heading)}
+          isFitted
           color={verdict.tone}
           style={styles.words}
         />

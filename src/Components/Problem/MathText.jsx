@@ -1,9 +1,12 @@
 import { parseMathText, toSpeech } from '@tenleaf/rules/text';
 import { memo } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
-import { colors, fonts, sizes } from '@/theme';
+import { Text as NativeText, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, fonts, mostFontScale, sizes } from '@/theme';
 import { Stacked } from './Stacked';
 import { FRACTION_SCALE, lineWidth, phrasesOf, sizeToFit, WORD_GAP } from './textFit';
+
+// Sizes here already follow the phone's text size. Android would scale each by a different amount.
+const Text = (text) => <NativeText allowFontScaling={false} {...text} />;
 
 const scaled = (type, scale, leading) => ({
   ...type,
@@ -85,7 +88,8 @@ function Line({ line, type, center }) {
 
 /**
  * Sets a problem's plain text as a textbook would. `color` and `font` name the theme's. Given the
- * `width` at hand, a line of bare math grows toward `bareSize`.
+ * `width` at hand, a line of bare math grows toward `bareSize`. Text follows the phone's text size,
+ * unless its `size` `isFitted` to a tile or a bar.
  */
 export const MathText = memo(function MathText({
   text,
@@ -95,15 +99,19 @@ export const MathText = memo(function MathText({
   color = 'text',
   font = 'heading',
   center,
+  isFitted,
   style,
 }) {
   const { fontScale } = useWindowDimensions();
   const leading = font === 'heading' ? 1.25 : 1.4;
 
+  const grown = (points) =>
+    isFitted ? points : points * Math.min(fontScale, mostFontScale(points));
+
   function typeFor(line) {
     const fontSize = line.isBare
-      ? sizeToFit(lineWidth(line), width / fontScale, size, bareSize)
-      : size;
+      ? sizeToFit(lineWidth(line), width, grown(size), grown(bareSize))
+      : grown(size);
     return scaled({ fontSize, fontFamily: fonts[font], color: colors[color] }, 1, leading);
   }
 
@@ -120,7 +128,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   centerLine: { justifyContent: 'center' },
   centerText: { textAlign: 'center' },
-  word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  word: { flexDirection: 'row', flexWrap: 'nowrap', alignItems: 'center', maxWidth: '100%' },
   shrinks: { flexShrink: 1 },
   blank: {
     alignItems: 'center',

@@ -85,7 +85,8 @@ export const NumberPad = memo(function NumberPad({ problem, layout, disabled, on
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   tight: { gap: space.tight },
-  key: { flex: 1 },
+  // A phone shares out only what is left after each minimum, so a gap needs a key's minimum too.
+  key: { flex: 1, minWidth: sizes.target },
   resting: { opacity: opacity.disabled },
   glyph: {
     fontFamily: fonts.heading,

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fontSizes, sizes, space } from '@/theme';
+import { FITTED_FONT_SCALE, fontSizes, sizes, space } from '@/theme';
 
 // Heights of the player's parts, by the height that the screen has left for them.
 const FITS = [
@@ -57,5 +57,7 @@ export function usePlayerLayout() {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const fit = FITS.find(({ from }) => screen.height - top - bottom >= from) ?? FITS.at(-1);
   const width = Math.min(screen.width - left - right, sizes.childColumn) - 2 * space.xl;
-  return useMemo(() => ({ ...fit, width }), [fit, width]);
+  // The smallest text on a tile or in the feedback. Neither can scroll.
+  const leastText = Math.round(fontSizes.body * Math.min(screen.fontScale, FITTED_FONT_SCALE));
+  return useMemo(() => ({ ...fit, width, leastText }), [fit, width, leastText]);
 }
