@@ -24,15 +24,16 @@ export async function readFreePort(variable, usualPort) {
   }
 }
 
-/** Runs the dev app's bundler, with no network. */
+/** Runs the dev app's bundler, by default with no network. */
 export function startExpo({ appPort, apiPort }) {
   const expo = spawn(process.execPath, [EXPO_CLI, 'start', 'dev', '--web', '--port', appPort], {
     cwd: new URL('../..', import.meta.url),
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
+      // Expo Go on an iPhone opens only a bundler that is signed in to Expo: set this to 0 for it.
+      EXPO_OFFLINE: '1',
       ...process.env,
       BROWSER: 'none',
-      EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_API_PORT: apiPort,
