@@ -7,6 +7,7 @@ const TO_TRANSFORM = [
   '@react-navigation',
   'nanoid',
   'standard-navigation',
+  'yoga-layout',
 ];
 
 const projectFor = (platform) => ({
