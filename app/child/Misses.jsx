@@ -43,7 +43,7 @@ export function Misses({ child, session, navigation }) {
         <View style={styles.buttons}>
           {index > 0 && (
             <Button
-              title="Previous"
+              title="Go back"
               icon="arrow-back"
               variant="secondary"
               onPress={turnBy(-1)}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, fontSizes, radii, sizes, space } from '@/theme';
+import { colors, fonts, fontSizes, mostFontScale, radii, sizes, space } from '@/theme';
 import { IconButton } from './Flat';
 import { Notice } from './Notice';
 import { Text } from './Text';
@@ -48,6 +48,7 @@ export function Field({ control, name, label, hint, aside, kind = 'text', ...inp
           secureTextEntry={secret && !revealed}
           submitBehavior={input.multiline ? 'newline' : 'submit'}
           blurOnSubmit={false}
+          maxFontSizeMultiplier={mostFontScale(fontSizes.body)}
           keyboardAppearance="dark"
           placeholderTextColor={colors.muted}
           selectionColor={colors.mintEdge}

@@ -68,6 +68,7 @@ export function ChoiceTiles({ problem, layout, given, onChoose, onFigureFail }) 
         <MathText
           text={choice}
           size={size}
+          width={room}
           isFitted
           color={verdict?.tone ?? (figure ? 'muted' : 'text')}
           center

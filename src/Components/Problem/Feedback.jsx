@@ -38,6 +38,7 @@ export function Feedback({ problem, verdict, layout, onNext }) {
         <MathText
           text={text}
           size={sizeToFit(textWidth(text), room, layout.leastText, fontSizes.heading)}
+          width={room}
           isFitted
           color={verdict.tone}
           style={styles.words}

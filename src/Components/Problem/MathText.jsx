@@ -58,7 +58,7 @@ const Word = ({ word, type }) => (
   </View>
 );
 
-function Line({ line, type, center }) {
+function Line({ line, type, center, room }) {
   const phrases = phrasesOf(line);
   if (line.words.flat().every((piece) => piece.type === 'text')) {
     const texts = phrases.map((phrase) => phrase.map(([piece]) => piece.text).join(NO_BREAK_SPACE));
@@ -67,6 +67,8 @@ function Line({ line, type, center }) {
 
   const flowing = [
     styles.line,
+    // On a phone a row that is only as wide as its words can wrap on a rounding error.
+    lineWidth(line) * type.fontSize > room && styles.wraps,
     center && styles.centerLine,
     { columnGap: type.fontSize * WORD_GAP },
   ];
@@ -118,14 +120,21 @@ export const MathText = memo(function MathText({
   return (
     <View style={[{ gap: bareSize / 5 }, style]}>
       {parseMathText(text).map((line, index) => (
-        <Line key={index} line={line} type={typeFor(line)} center={center} />
+        <Line
+          key={index}
+          line={line}
+          type={typeFor(line)}
+          room={isFitted ? width : 0}
+          center={center}
+        />
       ))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  wraps: { flexWrap: 'wrap' },
   centerLine: { justifyContent: 'center' },
   centerText: { textAlign: 'center' },
   word: { flexDirection: 'row', flexWrap: 'nowrap', alignItems: 'center', maxWidth: '100%' },
