@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
-import { readdir, readFile, stat } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { before, describe, it } from 'node:test';
 import { exportApp, inRepository } from '../scripts/exportApp.mjs';
+import { androidBytes } from './support/androidBytes.js';
 import { runScript } from './support/runScript.js';
 
 const PLATFORMS = ['android', 'ios', 'web'];
@@ -32,10 +33,7 @@ describe('the production bundles', () => {
   }
 
   it('for android come to under 6 MB with their assets', async () => {
-    const { bundle, assets } = (await readJson('metadata.json')).fileMetadata.android;
-    const paths = new Set([bundle, ...assets.map(({ path }) => path)]);
-    const files = await Promise.all([...paths].map((path) => stat(join(FOLDER, path))));
-    const bytes = files.reduce((sum, { size }) => sum + size, 0);
+    const bytes = await androidBytes(FOLDER);
     assert.ok(bytes < ANDROID_BUDGET_BYTES, `They come to ${bytes} bytes.`);
   });
 });

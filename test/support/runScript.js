@@ -15,3 +15,10 @@ export function startScript(args, variables) {
 }
 
 export const runScript = (args, variables) => startScript(args, variables).ended;
+
+/** Gives what a script printed, or throws if it fails. */
+export async function runToEnd(args, variables) {
+  const { code, stdout, stderr } = await runScript(args, variables);
+  if (code !== 0) throw new Error(`${args.join(' ')} failed:\n${stderr}`);
+  return stdout;
+}
