@@ -22,10 +22,14 @@ function apiAddress() {
 const { slotStore, commands } = createLocalSlotStore(() => useAuthStore.getState().parent?.id);
 globalThis.testStore = commands;
 
+// /?no-store shows the app as it ships, with nothing to buy slots from.
+const hasStore = globalThis.location?.search !== '?no-store';
+const Controls = () => <StorePanel commands={commands} />;
+
 const services = {
   api: createApi({ baseUrl: apiAddress(), getAuth: useAuthStore.getState }),
   openDatabase,
-  slotStore: { ...slotStore, Controls: () => <StorePanel commands={commands} /> },
+  slotStore: hasStore ? { ...slotStore, Controls } : null,
 };
 
 const Gallery = lazy(() => import('../gallery/Gallery'));

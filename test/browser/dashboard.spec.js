@@ -9,10 +9,9 @@ import {
   row,
   words,
 } from './support/app.js';
-import { expectWellMade } from './support/expectWellMade.js';
 import { expect, test } from './support/fixtures.js';
 import { openChildHome, playSession } from './support/play.js';
-import { tab, tourDashboard } from './support/tourDashboard.js';
+import { tab } from './support/tourDashboard.js';
 
 async function playAndOpenDashboard({ page, server, family }, { schoolGrade, correct }) {
   await openChildHome(page, family, await family.addChild({ schoolGrade }));
@@ -138,10 +137,4 @@ test('the parent is told of a session that is waiting, and of one that was refus
   await openParentArea(page, family);
   await expect(words(page, 'A session could not be saved')).toBeVisible();
   await expect(words(page, '1 session waiting to be sent')).toBeHidden();
-});
-
-test('every dashboard screen is accessible on a small phone', async ({ page, server }) => {
-  test.slow();
-  await page.setViewportSize({ width: 360, height: 640 });
-  await tourDashboard({ page, server }, (name) => test.step(name, () => expectWellMade(page)));
 });

@@ -1,6 +1,5 @@
 import { createApiDevice } from '../support/apiDevice.js';
 import { button, heading, row, words } from './support/app.js';
-import { expectWellMade } from './support/expectWellMade.js';
 import { expect, test as base } from './support/fixtures.js';
 import {
   answerProblems,
@@ -40,17 +39,14 @@ test('acceptance 3: ten answers end on the score, and one weekly dot fills', asy
   await expect(words(page, '0 of 3 this week')).toBeVisible();
   await playSession(page, server, { correct: 8 });
   await expect(words(page, 'Saved')).toBeVisible();
-  await expectWellMade(page);
 
   await button(page, 'Look at the 2 I missed').click();
   await expect(words(page, '1 of 2')).toBeVisible();
   await button(page, 'Next').click();
-  await expectWellMade(page);
   await button(page, 'Got it').click();
   await button(page, 'Done').click();
 
   await expect(words(page, '1 of 3 this week')).toBeVisible();
-  await expectWellMade(page);
   expect(await storedSessions(server)).toEqual([
     { kind: 'daily', status: 'completed', correct: 8, total: 10 },
   ]);
@@ -136,7 +132,6 @@ test('the browser’s Back asks first, and Stop keeps the answers', async ({
   await open(page, mina);
   await button(page, 'Start').click();
   await answerProblems(page, server, { count: 2 });
-  await expectWellMade(page);
 
   for (const choice of ['Keep going', 'Keep going', 'Keep going', 'Stop']) {
     await page.goBack();

@@ -108,14 +108,9 @@ async function settingsScreens(page, visit) {
   await visit('feedback-sent', heading(page, 'Thank you'));
 }
 
-/** Walks through every account and family screen, calling `onScreen(name)` while each one shows. */
-export async function tourAccountScreens({ page, server }, onScreen) {
+/** Walks through every account and family screen. */
+export async function tourAccountScreens({ page, server }, visit) {
   const family = await server.signUp({ email: 'you@example.com' });
-  async function visit(name, landmark) {
-    await landmark.waitFor();
-    await onScreen(name);
-  }
-
   await signedOutScreens(page, family, visit);
   await newFamilyScreens(page, family, visit);
   await addLapsedSiblings(server, family);

@@ -12,12 +12,11 @@ const STRUGGLER = {
   score: ({ turn }) => 3 + (turn % 3),
 };
 
-/** Shows each dashboard screen and state in turn, and calls `look(name)` on it. */
+/** Shows each dashboard screen and state in turn. */
 export async function tourDashboard({ page, server }, look) {
   async function visit(name, target, landmark) {
     await target?.click();
-    await landmark.waitFor();
-    await look(name);
+    await look(name, landmark);
   }
   async function visitAndReturn(...stop) {
     await visit(...stop);
@@ -37,7 +36,7 @@ export async function tourDashboard({ page, server }, look) {
   await openParentArea(page, family);
 
   await visit('dashboard', null, heading(page, 'Grade changes'));
-  await visitAndReturn('chapter', row(page, 'Fractions,'), heading(page, 'Latest misses'));
+  await visitAndReturn('chapter', row(page, 'Fractions').first(), heading(page, 'Latest misses'));
   await visitAndReturn('mistake', row(page, '.* times since').first(), words(page, 'Try at home'));
   await visitAndReturn('grade-change', row(page, '4→3'), heading(page, 'Where it landed'));
   await visitAndReturn('course', row(page, 'Unit \\d'), words(page, 'Current unit'));
