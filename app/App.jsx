@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { lazy, Suspense, useEffect, useState } from 'react';
+import { Suspense, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { LoadingState, Screen } from '@/Components/Common';
 import { ErrorBoundary } from '@/Components/Common/ErrorBoundary';
@@ -13,10 +13,8 @@ import { useAuthStore } from '@/stores/authStore';
 import { colors } from '@/theme';
 import { fontFiles } from '@/theme/fontFiles';
 import { authScreens } from './auth/screens';
+import { FamilyApp } from './loadFamilyApp';
 import { Navigator } from './navigation/Navigator';
-
-// In a browser, signing in doesn't wait for the rest of the app to download.
-const FamilyApp = lazy(() => import('./FamilyApp'));
 
 preventAutoHideAsync();
 setBackgroundColorAsync(colors.background);
