@@ -12,6 +12,9 @@ import { ProfileTile } from '@/Components/Practice/ProfileTile';
 import { useChildren } from '@/hooks/useChildren';
 import { sizes, space } from '@/theme';
 
+// Two rows of large tiles fill a small phone exactly, and would hide that there are more.
+const MOST_LARGE_TILES = 4;
+
 function Profiles({ navigate }) {
   const { children, error, refresh } = useChildren();
 
@@ -29,6 +32,7 @@ function Profiles({ navigate }) {
       />
     );
   }
+  const isCrowded = children.length > MOST_LARGE_TILES;
   return (
     <>
       <Text variant="display" role="heading" style={styles.question}>
@@ -36,9 +40,10 @@ function Profiles({ navigate }) {
       </Text>
       <View style={styles.grid}>
         {children.map((child) => (
-          <View key={child.id} style={styles.cell}>
+          <View key={child.id} style={[styles.cell, isCrowded && styles.smallCell]}>
             <ProfileTile
               child={child}
+              isSmall={isCrowded}
               onPress={() => navigate('ChildHome', { childId: child.id })}
             />
           </View>
@@ -85,4 +90,5 @@ const styles = StyleSheet.create({
   question: { marginTop: space.xl, marginBottom: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.tight, marginBottom: 0 },
   cell: { width: '50%', padding: space.tight },
+  smallCell: { width: '33.33%' },
 });

@@ -1,5 +1,5 @@
 import { createApiDevice } from '../support/apiDevice.js';
-import { button, heading, row, words } from './support/app.js';
+import { button, heading, openAs, row, words } from './support/app.js';
 import { expect, test as base } from './support/fixtures.js';
 import {
   answerProblems,
@@ -165,6 +165,13 @@ test('offline, a unit’s last session leads into the cached check', async ({
   await context.setOffline(false);
   await expect(words(page, 'Saved')).toBeVisible();
   expect(await server.database.models.UnitResult.findAll()).toMatchObject([{ passed: true }]);
+});
+
+test('a fifth child is in view on a small phone', async ({ page, family }) => {
+  for (const nickname of ['Mina', 'Theo', 'Ada', 'Jo', 'Sol']) await family.addChild({ nickname });
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openAs(page, family);
+  await expect(row(page, 'Sol')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a second tab says where Tenleaf is open, and works once that one closes', async ({

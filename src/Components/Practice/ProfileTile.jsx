@@ -5,12 +5,17 @@ import { radii, sizes, space } from '@/theme';
 import { WeekDots, weekText } from './WeekDots';
 
 const LARGEST_AVATAR = 104;
-const LONG_NICKNAME = 9;
+const LARGEST_SMALL_AVATAR = 64;
 
-export function ProfileTile({ child, onPress }) {
+function nameVariant({ length }, isSmall) {
+  if (isSmall) return length > 7 ? 'label' : 'strong';
+  return length > 9 ? 'strong' : 'heading';
+}
+
+export function ProfileTile({ child, isSmall, onPress }) {
   const { week } = usePractice({ childId: child.id });
   const avatarSize = Math.min(
-    LARGEST_AVATAR,
+    isSmall ? LARGEST_SMALL_AVATAR : LARGEST_AVATAR,
     Math.max(sizes.target, (useWindowDimensions().height - 330) / 6),
   );
   return (
@@ -19,11 +24,12 @@ export function ProfileTile({ child, onPress }) {
       radius={radii.card}
       onPress={onPress}
       style={styles.tile}
-      faceStyle={styles.face}
+      faceStyle={[styles.face, isSmall && styles.smallFace]}
     >
       <Avatar avatarKey={child.avatarKey} size={avatarSize} />
       <Text
-        variant={child.nickname.length > LONG_NICKNAME ? 'strong' : 'heading'}
+        variant={nameVariant(child.nickname, isSmall)}
+        color="text"
         center
         numberOfLines={2}
         style={styles.name}
@@ -43,5 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.lg,
     paddingHorizontal: space.sm,
   },
+  smallFace: { gap: space.sm, paddingVertical: space.md, paddingHorizontal: space.xs },
   name: { alignSelf: 'stretch' },
 });
