@@ -1,10 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { practiceKind } from '@tenleaf/rules';
 import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar, IconButton, Screen, Text } from '@/Components/Common';
 import { StartButton } from '@/Components/Practice/StartButton';
 import { OtherSessions, WeekDots, weekText } from '@/Components/Practice/WeekDots';
+import { useReader } from '@/hooks/useReader';
 import { useStart } from '@/hooks/useStart';
 import { useSync } from '@/hooks/useSync';
 import { sizes, space } from '@/theme';
@@ -23,12 +24,14 @@ const PAUSED = {
   button: { title: 'Ask a parent', icon: 'lock-closed', isMuted: true, disabled: true },
   topic: 'Practice is paused',
   detail: 'All your work is kept.',
+  spoken: 'Practice is paused. Ask a parent.',
 };
 
 const USED_UP = {
   button: { title: 'Try again', icon: 'cloud-offline-outline', isMuted: true },
   topic: 'Connect for more',
   detail: 'New problems come when you’re online.',
+  spoken: 'New problems need the internet. Ask a parent.',
 };
 
 function offerOf({ next, begun, week }) {
@@ -60,7 +63,8 @@ export function ChildHome({ child, next, begun, week, isAllowed, navigation }) {
   );
 
   const offer = !next && hasAsked ? USED_UP : offerOf({ next, begun, week });
-  const { button, topic, detail } = isAllowed ? offer : PAUSED;
+  const { button, topic, detail, spoken } = isAllowed ? offer : PAUSED;
+  useReader(useIsFocused() && child.readAloud && spoken);
 
   return (
     <Screen contentStyle={styles.content}>

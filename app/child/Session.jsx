@@ -57,8 +57,10 @@ export function Session({ child, session, next, navigation }) {
           : 'Your answers so far are kept.'
       }
       cancelTitle="Keep going"
+      cancelIcon="play"
       cancelVariant="primary"
       confirmTitle="Stop"
+      confirmIcon="home"
       confirmVariant="secondary"
       onCancel={() => setAsking(false)}
       onConfirm={() => sync.abandonSession(clientId)}

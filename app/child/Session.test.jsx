@@ -180,10 +180,11 @@ it('offline, marks results provisional, asks to connect after two, and then offe
   expect(button('Extra practice')).toBeEnabled();
 });
 
-it('says “Ask a parent” once the slot has expired', async () => {
-  await openHome(SUM);
+it('says “Ask a parent” once the slot has expired, aloud too', async () => {
+  await openHome(SUM, { readAloud: true });
   mina.slot = { expiresAt: new Date().toISOString(), skipsGrace: true };
   await tellListeners(AppState, 'active');
   await pass(0);
   expect(button('Ask a parent')).toBeDisabled();
+  expect(speak.mock.lastCall[0]).toMatch(/^Practice is paused. Ask a parent/);
 });

@@ -11,6 +11,8 @@ export function Confirm({
   message,
   confirmTitle,
   cancelTitle = 'Cancel',
+  confirmIcon,
+  cancelIcon,
   onConfirm,
   onCancel,
   confirmVariant = 'primary',
@@ -35,13 +37,15 @@ export function Confirm({
       <View style={styles.answers}>
         <Button
           title={cancelTitle}
+          icon={cancelIcon}
           variant={cancelVariant}
           disabled={busy}
           onPress={onCancel}
-          style={styles.answer}
+          style={cancelIcon ? styles.wideAnswer : styles.answer}
         />
         <Button
           title={confirmTitle}
+          icon={confirmIcon}
           variant={confirmVariant}
           busy={busy}
           onPress={onConfirm}
@@ -57,4 +61,5 @@ const styles = StyleSheet.create({
   words: { gap: space.xs },
   answers: { flexDirection: 'row', gap: space.sm },
   answer: { flex: 1 },
+  wideAnswer: { flex: 1.6 },
 });
