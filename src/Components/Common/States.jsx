@@ -1,6 +1,7 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeError } from '@/services/api/describeError';
-import { colors, space } from '@/theme';
+import { space } from '@/theme';
+import { BreathingSprout } from './BreathingSprout';
 import { Button } from './Button';
 import { IconBadge } from './Icon';
 import { Sprout } from './Sprout';
@@ -11,7 +12,8 @@ const PICTURE_SIZE = 80;
 export function LoadingState({ label = 'Loading' }) {
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.state}>
-      <ActivityIndicator aria-hidden size="large" color={colors.mint} />
+      <BreathingSprout size={PICTURE_SIZE} />
+      <Text color="muted">One moment…</Text>
     </View>
   );
 }
@@ -44,7 +46,7 @@ export function EmptyState({ title, message, icon, tone, action, children }) {
 /** Why something didn't load, offline or otherwise, and a way to try again. */
 export function ErrorState({ error, onRetry, retrying, ...overrides }) {
   const offline = error?.code === 'offline';
-  const retry = { title: 'Try again', variant: 'secondary', busy: retrying };
+  const retry = { title: 'Try again', icon: 'refresh', variant: 'secondary', busy: retrying };
   return (
     <EmptyState
       icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
