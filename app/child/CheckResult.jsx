@@ -9,7 +9,7 @@ const PASSED = {
     icon: 'lock-open',
     tone: 'mint',
     title: 'You passed',
-    message: 'This unit is done. There is more to explore.',
+    message: 'You finished this whole unit.',
   },
 };
 

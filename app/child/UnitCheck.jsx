@@ -21,7 +21,7 @@ export function UnitCheck({ child, session, navigation }) {
         icon="flag"
         tone="lilac"
         title="Unit check"
-        message={`${session.planned.unitTitle}. ${CHECK_LENGTH} problems, all on your own. Take your time.`}
+        message={`${CHECK_LENGTH} problems from “${session.planned.unitTitle},” all on your own. Take your time.`}
       />
     </ResultScreen>
   );

@@ -28,7 +28,7 @@ export function Settings({ navigation }) {
           icon="shield-checkmark-outline"
           tone="lilac"
           title="Privacy"
-          subtitle="What we keep, why and for how long"
+          subtitle="What we keep, and why"
           onPress={opens('Privacy')}
         />
         <ExportRow />

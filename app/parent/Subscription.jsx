@@ -66,6 +66,7 @@ export function Subscription({ navigation, route }) {
           />
         </Card>
       )}
+      {!slotStore && <AskSupport supportEmail={supportEmail} />}
       {slots.length > 0 && (
         <View role="list" style={styles.slots}>
           {slots.map((slot) => (
@@ -73,7 +74,6 @@ export function Subscription({ navigation, route }) {
           ))}
         </View>
       )}
-      {!slotStore && <AskSupport supportEmail={supportEmail} />}
       <Card title="How slots work">
         <Text color="muted">
           A slot lets one child practice. When it ends, practice pauses and every record stays.

@@ -10,10 +10,8 @@ import { sizes } from '@/theme';
 function Report({ session, answers }) {
   const { title, day, grade, seconds, correct, total, status } = session;
   const facts = [
-    dayText(day, toDay(new Date())),
-    `Grade ${grade}`,
-    kindText(session),
-    durationText(seconds),
+    `${dayText(day, toDay(new Date()))} · ${durationText(seconds)}`,
+    `Grade ${grade} · ${kindText(session)}`,
   ];
   return (
     <>
@@ -21,7 +19,7 @@ function Report({ session, answers }) {
         <ListRow
           left={total > 0 && <Sprig correct={correct} total={total} height={sizes.header} />}
           title={title}
-          subtitle={facts.join(' · ')}
+          subtitle={facts.join('\n')}
           right={<Text variant="heading">{`${correct}/${total}`}</Text>}
         />
         {status === 'abandoned' && (

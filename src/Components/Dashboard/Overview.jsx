@@ -1,3 +1,4 @@
+import { isSlotLive } from '@tenleaf/rules';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, EmptyState } from '@/Components/Common';
 import { sizes, space } from '@/theme';
@@ -11,6 +12,7 @@ import { NextMoveCard } from './NextMoveCard';
 import { StatTiles } from './StatTiles';
 
 function StartHint({ child }) {
+  if (!isSlotLive(child.slot, new Date())) return null;
   return (
     <Card>
       <EmptyState
@@ -24,7 +26,7 @@ function StartHint({ child }) {
 /** The cards of each column, top to bottom. */
 function arrangeCards({ chapters, sessions }, isWide) {
   if (!chapters.length)
-    return [[GradeCard, StatTiles, StartHint, ...(sessions.length ? [SessionsCard] : [])]];
+    return [[StartHint, GradeCard, StatTiles, ...(sessions.length ? [SessionsCard] : [])]];
   if (isWide) {
     return [
       [GradeCard, StatTiles, ChartCard, NextMoveCard, MovesCard],

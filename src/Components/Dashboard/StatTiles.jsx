@@ -90,7 +90,7 @@ export function StatTiles({ dashboard: { accuracy, week }, open }) {
         value={`${week.daily} of ${WEEKLY_TARGET}`}
         notes={[
           ...(besideTheDots.length ? besideTheDots : ['sessions']),
-          durationText(week.seconds),
+          ...(week.seconds ? [durationText(week.seconds)] : []),
         ]}
         onPress={() => open('SessionLog', { title: 'This week', filter: { from: week.start } })}
       />

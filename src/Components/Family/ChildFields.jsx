@@ -58,7 +58,7 @@ export function ChildFields({ control, gradeHint }) {
           control={control}
           name="waitForNext"
           title="Wait for Next"
-          subtitle="The answer stays up until they’re ready."
+          subtitle="Each answer stays until a tap."
         />
       </Card>
     </View>

@@ -25,6 +25,8 @@ export function SlotCard({ slot, freeSlot, onGiveTried }) {
       {child && status === 'expired' && freeSlot && (
         <Button
           title="Use a free slot"
+          variant="secondary"
+          icon="swap-horizontal"
           label={`Use a free slot for ${child.nickname}`}
           busy={giving.isPending}
           onPress={() => giving.mutate()}

@@ -49,7 +49,7 @@ export function schoolComparison({ recommendedGrade, schoolGrade }) {
 }
 
 export function whyThisGrade({ adjustments: [latest], today }) {
-  if (!latest) return 'Started here, and has not moved.';
+  if (!latest) return 'Practice started at this grade.';
   const moved = `Moved ${isMoveUp(latest) ? 'up' : 'down'} on ${dateText(latest.day, today)}`;
   return `${moved}${latest.finishedGrade ? ':' : ','} ${moveCause(latest)}.`;
 }
