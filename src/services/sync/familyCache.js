@@ -1,9 +1,11 @@
 import { toDay } from '@tenleaf/rules';
 import { oneAtATime } from '../../utils/oneAtATime.js';
-import { isWaiting } from './practiceState.js';
+import { isBegun, isWaiting } from './practiceState.js';
 
 // These refusals of a plan mean that the list of children is out of date.
 const CHILD_CHANGED = ['slotExpired', 'childNotFound'];
+
+const isUnsent = (session) => isBegun(session) || isWaiting(session);
 
 /** Keeps the device's copy of the children and of each one's plan. A failed call leaves it as it is. */
 export function createFamilyCache({ store, api, clock, isRunning }) {
@@ -28,7 +30,7 @@ export function createFamilyCache({ store, api, clock, isRunning }) {
   const wantsPlan = (childId) =>
     isRunning() &&
     knownChildren().some(({ id, slot }) => id === childId && slot.status !== 'expired') &&
-    !store.getState().sessions.some((session) => session.childId === childId && isWaiting(session));
+    !store.getState().sessions.some((session) => session.childId === childId && isUnsent(session));
 
   async function requestPlan(childId) {
     if (!wantsPlan(childId)) return;
