@@ -5,14 +5,14 @@ import { Tactile } from './Common';
 import { MathText } from './Problem/MathText';
 import { NumberPad } from './Problem/NumberPad';
 
-it('a button whose face outgrows its minimum is no taller than that face', async () => {
+it('a centered button whose face outgrows its minimum is no taller than that face', async () => {
   render(
-    <Tactile label="Tall">
+    <Tactile label="Tall" style={{ alignSelf: 'center', minWidth: 220 }}>
       <View style={{ height: 70 }} />
     </Tactile>,
   );
   const boxOf = await layOutOnPhone(320, 640);
-  expect(boxOf(screen.getByLabelText('Tall'))).toMatchObject({ width: 320, height: 78 });
+  expect(boxOf(screen.getByLabelText('Tall'))).toMatchObject({ width: 220, height: 78 });
 });
 
 it('0 stands under 8 when the pad’s corner is empty', async () => {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { Edge, Errata, FlexDirection, Gutter, loadYoga } from 'yoga-layout/load';
+import { Align, Edge, Errata, FlexDirection, Gutter, loadYoga } from 'yoga-layout/load';
 
 const SETTERS = {
+  alignSelf: (node, value) => value === 'center' && node.setAlignSelf(Align.Center),
   flex: (node, value) => node.setFlex(value),
   flexGrow: (node, value) => node.setFlexGrow(value),
   flexShrink: (node, value) => node.setFlexShrink(value),

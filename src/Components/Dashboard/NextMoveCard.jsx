@@ -1,7 +1,7 @@
 import { isHighScore, isLowScore, WINDOW_LENGTH } from '@tenleaf/rules';
 import { StyleSheet, View } from 'react-native';
 import { Card, Flat, Text } from '@/Components/Common';
-import { colors, radii, sizes, space, tones } from '@/theme';
+import { colors, FITTED_FONT_SCALE, radii, sizes, space, tones } from '@/theme';
 import { countText, dayText } from './wording/figures';
 import { GRADE_RULE, whereTheMoveStands } from './wording/grade';
 
@@ -17,7 +17,9 @@ function WindowScore({ session, today, open }) {
       <Text variant="button" color={tone === 'muted' ? 'text' : tone}>
         {session.correct}/{session.total}
       </Text>
-      <Text variant="caption">{day}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={FITTED_FONT_SCALE}>
+        {day}
+      </Text>
     </Flat>
   );
 }
