@@ -39,6 +39,7 @@ export function Dashboard({ navigation }) {
   const [isPulled, setIsPulled] = useState(false);
   const child = children?.find(({ id }) => id === selectedId) ?? children?.[0];
   const query = useDashboard(child?.id);
+  const addChild = () => navigation.navigate('AddChild');
 
   async function pullToRefresh() {
     setIsPulled(true);
@@ -53,14 +54,21 @@ export function Dashboard({ navigation }) {
           <IconButton key={screen} {...button} onPress={() => navigation.navigate(screen)} />
         ))}
       </Header>
-      {child && <ChildTabs profiles={children} selectedId={child.id} onSelect={setSelectedId} />}
+      {child && (
+        <ChildTabs
+          profiles={children}
+          selectedId={child.id}
+          onSelect={setSelectedId}
+          onAdd={addChild}
+        />
+      )}
     </>
   );
   const noChildren = (
     <EmptyState
       title="Add your first child"
       message="Their progress will show here as they practice."
-      action={{ title: 'Add a child', icon: 'add', onPress: () => navigation.navigate('AddChild') }}
+      action={{ title: 'Add a child', icon: 'add', onPress: addChild }}
     />
   );
 

@@ -1,16 +1,15 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { Avatar, Flat, Text } from '@/Components/Common';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Avatar, Flat, Text, TextLink } from '@/Components/Common';
 import { colors, radii, sizes, space } from '@/theme';
 
 const AVATAR_SIZE = 30;
 
-export function ChildTabs({ profiles, selectedId, onSelect }) {
+function TabStrip({ profiles, selectedId, onSelect }) {
   return (
     <ScrollView
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
-      style={styles.strip}
       contentContainerStyle={styles.tabs}
     >
       {profiles.map(({ id, nickname, avatarKey }) => {
@@ -35,9 +34,22 @@ export function ChildTabs({ profiles, selectedId, onSelect }) {
   );
 }
 
+/** Beside a lone tab is the way to a second child, which is otherwise behind an icon. */
+export function ChildTabs({ onAdd, ...tabs }) {
+  return (
+    <View style={styles.row}>
+      <TabStrip {...tabs} />
+      {tabs.profiles.length === 1 && (
+        <TextLink title="Add a child" icon="add" onPress={onAdd} style={styles.add} />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   // The strip runs to the screen's edges, so that a tab cut off there invites a swipe.
-  strip: { flexGrow: 0, marginHorizontal: -space.xl, marginBottom: space.md },
+  row: { flexDirection: 'row', marginHorizontal: -space.xl, marginBottom: space.md },
+  add: { marginLeft: space.sm, marginRight: space.xl },
   tabs: { gap: space.sm, paddingHorizontal: space.xl },
   tab: {
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import {
   fillChild,
   gateSum,
   heading,
+  openParentArea,
   row,
   signIn,
   solveGateSum,
@@ -41,7 +42,11 @@ async function newFamilyScreens(page, family, visit) {
   await button(page, 'Buy a slot').click();
   await visit('add-child-ready', words(page, /^Your slot is ready/));
   await button(page, 'Save').click();
-  await row(page, 'Mina').waitFor();
+  await visit('picker-one-child', row(page, 'Mina'));
+  await openParentArea(page, family);
+  await visit('dashboard-first-visit', heading(page, 'No finished sessions yet'));
+  await button(page, 'Add a child').click();
+  await visit('add-second-child', heading(page, 'Add a child'));
 }
 
 async function addLapsedSiblings(server, family) {
