@@ -1,15 +1,14 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { inRepository } from '../../../scripts/exportApp.mjs';
-import { colors } from '../../../src/theme/index.js';
 
-const SCREENS = ['home', 'problem-area', 'problem-fraction', 'summary-provisional', 'dashboard'];
+const SCREENS = ['home', 'problem-ten-frames', 'problem-area', 'summary', 'dashboard'];
 const MOST_BYTES = 400_000;
 
 const STYLE = `
   body { margin: 0 }
   main { display: flex; gap: 20px; width: max-content }
-  img { width: 390px; border: 3px solid ${colors.line}; border-radius: 40px }`;
+  img { width: 390px; border: 3px solid darkslategray; border-radius: 40px }`;
 
 async function imageOf(screen) {
   const png = await readFile(inRepository(`screenshots/390x844/${screen}.png`), 'base64');

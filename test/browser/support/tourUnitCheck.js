@@ -17,8 +17,10 @@ export async function tourUnitCheck({ page, server }, visit) {
   await visit('check-not-yet', saved);
   await button(page, 'Done').click();
   await visit('home-review', button(page, 'Review'));
+  await playSession(page, server, { start: 'Review', correct: 8 });
+  await visit('summary', saved);
 
-  await mina.play(8, 8);
+  await mina.play(8);
   await page.reload();
   await row(page, 'Mina').click();
   await visit('home-retake', button(page, 'Unit check'));
