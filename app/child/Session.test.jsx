@@ -134,6 +134,20 @@ it('reads aloud by itself in natural words, and never says the nickname', async 
   expect(said.slice(20)).toEqual(['You got ten out of ten. Every leaf grew']);
 });
 
+const BUGS = [
+  { label: 'Ants', value: 2 },
+  { label: 'Bees', value: 3 },
+];
+
+it.each([
+  ['bars', { type: 'barGraph', title: 'Bugs', step: 1, max: 4, bars: BUGS }],
+  ['rows', { type: 'pictureGraph', title: 'Bugs', each: 1, icon: 'circle', rows: BUGS }],
+  ['rows', { type: 'table', rows: BUGS.map(({ label, value }) => [label, { tally: value }]) }],
+])('reads the names of a chart’s %s aloud, and not their counts', async (parts, figure) => {
+  await start({ prompt: 'How many bees?', answer: '3', figure }, { readAloud: true });
+  expect(speak.mock.lastCall[0]).toBe(`In order, the ${parts} are Ants, Bees. How many bees?`);
+});
+
 it('times an answer without the background, whatever the wall clock does', async () => {
   await start(SUM);
   await pass(2_000);

@@ -22,13 +22,27 @@ const taskLines = ({ prompt, figure }) =>
     ? [prompt, figure.numbers.join(` ${figure.operator} `)]
     : [prompt];
 
-/** What is read aloud for a problem: its prompt, then each choice. */
+const LABELS_OF = {
+  table: ({ rows }) => rows?.map((row) => row[0]),
+  pictureGraph: ({ rows }) => rows?.map((row) => row.label),
+  barGraph: ({ bars }) => bars?.map((bar) => bar.label),
+};
+
+/** A child who can't read needs to hear which row is which. The counts are theirs to find. */
+function labelLines({ figure }) {
+  const labels = LABELS_OF[figure?.type]?.(figure);
+  const areWords = labels?.every((label) => typeof label === 'string' && /^[a-z]{2}/i.test(label));
+  if (!areWords) return [];
+  return [`In order, the ${figure.bars ? 'bars' : 'rows'} are ${labels.join(', ')}.`];
+}
+
+/** What is read aloud for a problem: a chart's labels, its prompt, then each choice. */
 export function questionText(problem) {
   const choices = problem.choices ?? [];
   const offered = choices.map((choice, index) =>
     index === choices.length - 1 ? `or ${choice}` : choice,
   );
-  return [...taskLines(problem), ...offered].join('\n');
+  return [...labelLines(problem), ...taskLines(problem), ...offered].join('\n');
 }
 
 export const solutionText = (problem) =>
