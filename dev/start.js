@@ -31,6 +31,7 @@ Tenleaf is running. Ctrl-C stops it.
 
   In a browser   http://localhost:${appPort}
   In Expo Go     ${network ? `exp://${network.address}:${appPort}` : 'join a network first'}
+  Every problem  http://localhost:${appPort}/gallery
   API            http://localhost:${apiPort}/api/v1
   Database       ${process.env.DATABASE_URL ? 'the one at DATABASE_URL' : databaseUrl}
 

@@ -1,6 +1,7 @@
 import { systemClock } from '@tenleaf/server/clock.js';
 import { startServer } from '@tenleaf/server/startServer.js';
 import cors from 'cors';
+import { galleryRoutes } from '../gallery/galleryRoutes.js';
 import { devPurchaseVerifier } from './purchaseVerifier.js';
 
 // Failures are printed whole, since there is no real family's data in them.
@@ -12,7 +13,7 @@ export const startDevServer = ({ settings, ...services }) =>
     clock: systemClock,
     logger: failuresOnly,
     purchaseVerifier: devPurchaseVerifier,
-    admit: cors({ exposedHeaders: 'Retry-After', maxAge: 600 }),
+    admit: [cors({ exposedHeaders: 'Retry-After', maxAge: 600 }), galleryRoutes],
     ...services,
     settings: { poolSize: 10, supportEmail: 'support@tenleaf.test', ...settings },
   });

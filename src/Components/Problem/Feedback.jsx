@@ -30,7 +30,9 @@ export function Feedback({ problem, verdict, layout, onNext }) {
   const inFull = feedbackText(problem, verdict === RIGHT);
   // The words give way before the answer gets small.
   const text =
-    textWidth(inFull) * fontSizes.title > room ? inFull.replace('The answer is', 'It’s') : inFull;
+    textWidth(inFull) * fontSizes.title > room
+      ? inFull.replace('The answer is', 'Answer:')
+      : inFull;
   return (
     <View style={[styles.row, { gap: layout.gap, minHeight: layout.button }]}>
       <View role="alert" style={[styles.bar, { backgroundColor: tones[verdict.tone].wash }]}>

@@ -39,20 +39,16 @@ const tallRows = ([corner, ...others]) => [
   [corner, ...others, '0', 'erase'],
 ];
 
-/** Two rows of digits, which leave a short screen's height to a figure or a stacked fraction. */
+/** A short screen's pad, which leaves height to the problem. The digits never move here either. */
 function flatRows(extras) {
-  if (extras.length > 1) return [[...'12345'], [...'67890'], [...extras, 'erase']];
-  return [
-    [...'12345', 'erase'],
-    [...'67890', extras[0]],
-  ];
+  const top = [...'12345', 'erase'];
+  return extras.length > 1 ? [extras, top, [...'67890', null]] : [top, [...'67890', extras[0]]];
 }
 
 export const NumberPad = memo(function NumberPad({ problem, layout, disabled, onKey }) {
   const extras = padKeysFor(problem).filter((key) => key in KEYS && key !== 'erase');
   const flatWidth = FLAT_COLUMNS * (sizes.target + layout.gap) - layout.gap;
-  const needsHeight = problem.figure || extras.includes('fraction');
-  const isFlat = layout.isShort && needsHeight && layout.width >= flatWidth;
+  const isFlat = layout.isShort && layout.width >= flatWidth;
   const spaced = { gap: layout.gap };
 
   function renderKey(key, column) {
