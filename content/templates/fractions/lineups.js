@@ -102,12 +102,7 @@ export const RIVALS = [
     'longest',
     'shortest',
   ],
-  [
-    'pound',
-    'A pear weighs {A}, a mango {B} and a yam {C}. What is the {which} weight?',
-    'greatest',
-    'least',
-  ],
+  ['pound', 'Three yams weigh {A}, {B} and {C}. What is the {which} weight?', 'greatest', 'least'],
   [
     'cup',
     'A snack takes {A} of nuts, {B} of oats and {C} of raisins.[ It bakes for {n} minutes.] What is the {which} amount?',

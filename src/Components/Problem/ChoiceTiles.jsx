@@ -24,7 +24,9 @@ function arrange({ choices, choiceFigures, figure }, { width, gap, tile, key, le
   const tallest = (height - space.lg) / (choices.some(hasFraction) ? 2.2 : 1.25);
   const most = Math.min(tallest, isList ? fontSizes.heading : fontSizes.brand);
   const room = roomIn(columns) - (isList ? 2 * space.xl : 0);
-  const size = choiceFigures ? leastText : sizeToFit(ems, room, leastText, Math.floor(most));
+  // Fractions are tall enough to reach the mark in the corner.
+  const clear = room - (!isList && choices.some(hasFraction) ? 2 * space.lg : 0);
+  const size = choiceFigures ? leastText : sizeToFit(ems, clear, leastText, Math.floor(most));
   return { isList, height, size, room, tileWidth: Math.floor(roomIn(columns) + TILE_EDGES) };
 }
 

@@ -29,10 +29,10 @@ export function Feedback({ problem, verdict, layout, onNext }) {
     layout.width - 2 * space.md - sizes.icon - space.sm - (onNext ? NEXT_WIDTH + layout.gap : 0);
   const inFull = feedbackText(problem, verdict === RIGHT);
   // The words give way before the answer gets small.
+  const inShort = (gap) => inFull.replace('The answer is', 'Answer:').replace(': ', `:${gap}`);
   const text =
-    textWidth(inFull) * fontSizes.title > room
-      ? inFull.replace('The answer is', 'Answer:')
-      : inFull;
+    [inFull, inShort(' ')].find((words) => textWidth(words) * fontSizes.body <= room) ??
+    inShort('\n');
   return (
     <View style={[styles.row, { gap: layout.gap, minHeight: layout.button }]}>
       <View role="alert" style={[styles.bar, { backgroundColor: tones[verdict.tone].wash }]}>

@@ -1,7 +1,7 @@
 import { parseMathText, toSpeech } from '@tenleaf/rules/text';
 import { memo } from 'react';
 import { Text as NativeText, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, fonts, mostFontScale, sizes } from '@/theme';
+import { colors, fonts, fontSizes, mostFontScale, sizes } from '@/theme';
 import { Stacked } from './Stacked';
 import { FRACTION_SCALE, lineWidth, phrasesOf, sizeToFit, WORD_GAP } from './textFit';
 
@@ -14,8 +14,12 @@ const scaled = (type, scale, leading) => ({
   lineHeight: Math.round(type.fontSize * scale * leading),
 });
 
+/** Set smaller, but never below body text. */
+const smaller = (type, scale, leading) =>
+  scaled(type, Math.min(Math.max(scale, fontSizes.body / type.fontSize), 1), leading);
+
 function Fraction({ piece, type }) {
-  const small = { ...scaled(type, FRACTION_SCALE, 1.15), paddingHorizontal: type.fontSize * 0.12 };
+  const small = { ...smaller(type, FRACTION_SCALE, 1.15), paddingHorizontal: type.fontSize * 0.12 };
   const term = (text) => <Text style={[small, text === '?' && styles.unknown]}>{text}</Text>;
   return (
     <>
@@ -42,7 +46,7 @@ const PIECES = {
     <View
       style={[styles.blank, { borderRadius: type.fontSize / 4, minWidth: type.fontSize * 1.1 }]}
     >
-      <Text style={[scaled(type, 0.8, 1.25), styles.unknown]}>?</Text>
+      <Text style={[smaller(type, 0.8, 1.25), styles.unknown]}>?</Text>
     </View>
   ),
 };

@@ -1,11 +1,9 @@
-import { padKeysFor } from '@tenleaf/rules';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon, Tactile } from '@/Components/Common';
 import { colors, fonts, fontSizes, opacity, sizes, space } from '@/theme';
+import { arrangePad } from './arrangePad';
 import { Stacked } from './Stacked';
-
-const FLAT_COLUMNS = 6;
 
 const Glyph = ({ children }) => (
   <Text maxFontSizeMultiplier={1.2} style={styles.glyph}>
@@ -31,46 +29,29 @@ const KEYS = {
   erase: { label: 'Erase', Face: () => <Icon name="backspace-outline" size={fontSizes.key} /> },
 };
 
-/** A phone's pad. Extra keys share the bottom row, so the digits above never move. */
-const tallRows = ([corner, ...others]) => [
-  [...'123'],
-  [...'456'],
-  [...'789'],
-  [corner, ...others, '0', 'erase'],
-];
-
-/** A short screen's pad, which leaves height to the problem. The digits never move here either. */
-function flatRows(extras) {
-  const top = [...'12345', 'erase'];
-  return extras.length > 1 ? [extras, top, [...'67890', null]] : [top, [...'67890', extras[0]]];
+export function PadKey({ name, onKey, ...tactile }) {
+  const { label = name, Face = Glyph } = KEYS[name] ?? {};
+  return (
+    <Tactile label={label} onPress={() => onKey(name)} {...tactile}>
+      <Face>{name}</Face>
+    </Tactile>
+  );
 }
 
 export const NumberPad = memo(function NumberPad({ problem, layout, disabled, onKey }) {
-  const extras = padKeysFor(problem).filter((key) => key in KEYS && key !== 'erase');
-  const flatWidth = FLAT_COLUMNS * (sizes.target + layout.gap) - layout.gap;
-  const isFlat = layout.isShort && layout.width >= flatWidth;
   const spaced = { gap: layout.gap };
-
-  function renderKey(key, column) {
-    if (!key) return <View key={`gap${column}`} style={styles.key} />;
-    const { label = key, Face = Glyph } = KEYS[key] ?? {};
-    return (
-      <Tactile
-        key={key}
-        label={label}
-        disabled={disabled}
-        onPress={() => onKey(key)}
-        style={[styles.key, { height: layout.key }]}
-      >
-        <Face>{key}</Face>
-      </Tactile>
+  const sized = [styles.key, { height: layout.key }];
+  const renderKey = (name, column) =>
+    name ? (
+      <PadKey key={name} name={name} disabled={disabled} onKey={onKey} style={sized} />
+    ) : (
+      <View key={`gap${column}`} style={styles.key} />
     );
-  }
 
   return (
     <View style={[spaced, disabled && styles.resting]}>
-      {(isFlat ? flatRows : tallRows)(extras).map((row, index) => (
-        <View key={index} style={[styles.row, spaced, row.length === FLAT_COLUMNS && styles.tight]}>
+      {arrangePad(problem, layout).rows.map((row, index) => (
+        <View key={index} style={[styles.row, spaced]}>
           {row.map(renderKey)}
         </View>
       ))}
@@ -80,7 +61,6 @@ export const NumberPad = memo(function NumberPad({ problem, layout, disabled, on
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  tight: { gap: space.tight },
   // A phone shares out only what is left after each minimum, so a gap needs a key's minimum too.
   key: { flex: 1, minWidth: sizes.target },
   resting: { opacity: opacity.disabled },

@@ -1,12 +1,12 @@
-import { entryToText, markAnswer } from '@tenleaf/rules';
+import { markAnswer } from '@tenleaf/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { Button, EmptyState, Icon, Screen, Tactile, Text, TextLink } from '@/Components/Common';
+import { Button, EmptyState, Screen, Text, TextLink } from '@/Components/Common';
 import { canDrawFigure } from '@/Components/Figures/Figure';
 import { useKeyboard } from '@/hooks/useKeyboard';
 import { fontSizes, sizes, space } from '@/theme';
 import { questionText, solutionText } from './answerText';
+import { CheckRow, HELP } from './CheckRow';
 import { ChoiceTiles } from './ChoiceTiles';
 import { Feedback } from './Feedback';
 import { MathText } from './MathText';
@@ -19,19 +19,10 @@ import { useAnswering } from './useAnswering';
 import { usePlayerLayout } from './usePlayerLayout';
 import { NOT_QUITE, RIGHT } from './verdicts';
 
-const HELP = 'Show me how';
 const NO_PICTURE = { title: 'This picture didn’t load', message: 'Skip this one. It won’t count.' };
 
 const isDrawable = ({ figure, choiceFigures }) =>
   [figure, ...(choiceFigures ?? [])].filter(Boolean).every(canDrawFigure);
-
-function CheckButton({ problem, entryStore, ...button }) {
-  const isUnfinished = useStore(
-    entryStore,
-    (entry) => markAnswer(problem, entryToText(entry)) === 'unreadable',
-  );
-  return <Button title="Check" icon="checkmark-sharp" disabled={isUnfinished} {...button} />;
-}
 
 /**
  * Shows one problem, so key it by the problem. `given` is the answer once there is one.
@@ -94,19 +85,14 @@ export function Player({
       return <Feedback problem={problem} verdict={verdict} layout={layout} onNext={onNext} />;
     if (!isTyped) return <View style={[styles.slot, buttonHeight]}>{helpLink}</View>;
     return (
-      <View style={[styles.row, { gap: layout.gap }]}>
-        {layout.isShort && problem.example && (
-          <Tactile label={HELP} onPress={show('help')} style={styles.helpKey}>
-            <Icon name="bulb-outline" color="mint" />
-          </Tactile>
-        )}
-        <CheckButton
-          problem={problem}
-          entryStore={entryStore}
-          onPress={check}
-          style={[styles.check, buttonHeight]}
-        />
-      </View>
+      <CheckRow
+        problem={problem}
+        layout={layout}
+        entryStore={entryStore}
+        onKey={pressKey}
+        onHelp={show('help')}
+        onCheck={check}
+      />
     );
   }
 
@@ -198,9 +184,6 @@ export function Player({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
   slot: { minHeight: sizes.target, alignItems: 'center', justifyContent: 'center' },
-  check: { flex: 1 },
-  helpKey: { width: sizes.header },
   help: { justifyContent: 'center', gap: space.lg },
 });

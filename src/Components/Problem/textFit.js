@@ -1,7 +1,12 @@
 import { parseMathText } from '@tenleaf/rules/text';
 
 // React Native can't measure text before drawing it, so widths come from Lexend's, a little rounded up.
-const emsOf = (text) => text.length * 0.64 - (text.match(/[.,:()|iljtfr]/g)?.length ?? 0) * 0.24;
+const countIn = (text, letters) => text.match(letters)?.length ?? 0;
+const emsOf = (text) =>
+  text.length * 0.64 +
+  countIn(text, /[A-Z]/g) * 0.15 +
+  countIn(text, /[mw]/gi) * 0.3 -
+  countIn(text, /[.,:()|iljtfr]/g) * 0.24;
 
 export const WORD_GAP = 0.28;
 export const FRACTION_SCALE = 0.85;

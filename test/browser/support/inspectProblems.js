@@ -37,7 +37,13 @@ export async function inspectProblems({ problems, leastSizes }) {
     const empty = lines[0].height * LEADING;
     // The space at which a line wraps hangs past its box.
     const end = lines.length > 1 ? Math.min(right, boxOf(element).right) : right;
-    return { left, right: end, top: top + empty, bottom: bottom - empty };
+    return {
+      left,
+      right: end,
+      top: top + empty,
+      bottom: bottom - empty,
+      wraps: bottom - top > lines[0].height * 1.5,
+    };
   }
 
   const isInside = (inner, outer) =>
@@ -74,6 +80,8 @@ export async function inspectProblems({ problems, leastSizes }) {
 
       const size = parseFloat(getComputedStyle(element).fontSize) * (element.getCTM?.().a ?? 1);
       if (Math.round(size) < leastSizeOf(element)) faults.push(`${name} is too small`);
+
+      if (ink.wraps && /^\w+$/.test(element.textContent)) faults.push(`${name} breaks in two`);
 
       const under = texts.slice(0, index).find((other) => overlap(ink, other.ink));
       if (under) faults.push(`${name} overlaps ${under.name}`);
