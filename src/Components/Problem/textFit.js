@@ -1,12 +1,8 @@
 import { parseMathText } from '@tenleaf/rules/text';
+import { emsOf as exactEmsOf } from '@/theme/letterWidths';
 
-// React Native can't measure text before drawing it, so widths come from Lexend's, a little rounded up.
-const countIn = (text, letters) => text.match(letters)?.length ?? 0;
-const emsOf = (text) =>
-  text.length * 0.64 +
-  countIn(text, /[A-Z]/g) * 0.15 +
-  countIn(text, /[mw]/gi) * 0.3 -
-  countIn(text, /[.,:()|iljtfr]/g) * 0.24;
+// With a margin, because text that is a pixel too wide breaks in two.
+const emsOf = (text) => exactEmsOf(text) * 1.06;
 
 export const WORD_GAP = 0.28;
 export const FRACTION_SCALE = 0.85;

@@ -1,31 +1,13 @@
-import { sumOf, withCommas } from '@tenleaf/rules/figures/reading';
+import { withCommas } from '@tenleaf/rules/figures/reading';
 import { colors } from '@/theme';
+import { emsOf } from '@/theme/letterWidths';
 import { boundsOf, line, moved, rectangle } from './marks';
 import { pen } from './paint';
 import { along, ORIGIN } from './vectors';
 
-// SVG text can't be measured before it is drawn, so these are the heading font's widths, in ems.
-const CHARACTERS_BY_WIDTH = [
-  [0.3, " !,;ijl|'.:"],
-  [0.4, '()ft²³'],
-  [0.5, '"*-[]rs'],
-  [0.55, '127<>?Icz×°¢'],
-  [0.6, '+/35689=Lekvxy÷−–'],
-  [0.65, '$04EFJPSTabdhnopqu'],
-  [0.8, '#KUV&DGHNOQ'],
-  [0.95, 'wM%m@W'],
-];
-const USUAL_WIDTH = 0.7;
-const WIDTHS = new Map(
-  CHARACTERS_BY_WIDTH.flatMap(([width, characters]) =>
-    [...characters].map((each) => [each, width]),
-  ),
-);
-
 const FRACTION = /\s?([\d?]+\/[\d?]+)/;
 
-const textWidth = (text, size) =>
-  size * sumOf([...text].map((each) => WIDTHS.get(each) ?? USUAL_WIDTH));
+const textWidth = (text, size) => size * emsOf(text);
 
 const run = (text, center, size, fill) => ({
   kind: 'text',
