@@ -1,6 +1,10 @@
 const { defineConfig } = require('@playwright/test');
 const { launchOptions } = require('./scripts/chromium.js');
 
+// The tests and the browser share a zone where it is about noon, so no run meets a midnight.
+const hoursWest = new Date().getUTCHours() - 12;
+process.env.TZ = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+
 module.exports = defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.js',
@@ -15,7 +19,7 @@ module.exports = defineConfig({
     launchOptions,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    timezoneId: 'America/New_York',
+    timezoneId: process.env.TZ,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

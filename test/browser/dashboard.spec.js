@@ -29,7 +29,7 @@ async function deviceOfMina({ server, family }) {
     server,
     family,
     child: await family.addChild(),
-    timeZone: 'America/New_York',
+    timeZone: process.env.TZ,
   });
 }
 

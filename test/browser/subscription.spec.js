@@ -30,7 +30,7 @@ test('acceptance 9: when a slot expires Start is disabled, and the records stay'
   family,
 }) => {
   const child = await buySlotForMina(page, family);
-  await createApiDevice({ server, family, child, timeZone: 'America/New_York' }).play(10);
+  await createApiDevice({ server, family, child, timeZone: process.env.TZ }).play(10);
   await tellStore(page, 'expire');
   await expect(slots(page)).toHaveText([/^Mina.*records kept.*Expired$/s]);
 
