@@ -47,6 +47,7 @@ const SAVED_FORMS = {
     [HEADER, ...ROWS].map((cells) => ['notes', ...cells.toReversed()]),
   ),
   'spaces around cells': withCells((cell) => ` ${cell} `),
+  'no-break spaces': withCells((cell) => cell.replaceAll(' ', '\u00a0')),
   'no apostrophes': withCells((cell) => cell.replace(/^'/, '')),
   "the unit's cells merged": withCells((cell, row, column) => (row > 0 && column < 6 ? '' : cell)),
 };

@@ -38,7 +38,8 @@ function checkHeader({ number, known }) {
 
 /** A CSV file's header and its rows with anything in them, numbered as a spreadsheet numbers them. */
 export function readTable(fileText) {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  // Text pasted from a page brings no-break spaces, which an author can't tell from spaces.
+  const text = fileText.replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ');
   const header = findHeader(text);
   checkHeader(header);
 
