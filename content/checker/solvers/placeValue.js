@@ -66,7 +66,7 @@ export default [
     readBundles(seen)?.div(10).floor(),
   ),
   onPrompt(
-    /^Write (\d+) backward\. What is the (\d) worth/,
+    /^(\d+) is read backward\. What is the (\d) worth/,
     ({ match: [, number, digit] }) => digit * 10 ** number.indexOf(digit),
   ),
   onPrompt(/^What is the (\d) worth in (\d+)\?$/, ({ match: [, digit, number] }) =>

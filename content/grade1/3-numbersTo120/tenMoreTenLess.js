@@ -19,7 +19,7 @@ const hundredChart = template(({ start, step }, _random, difficulty) => {
   };
   const work = stepping(start, step);
   return {
-    prompt: 'This is part of a 100 chart. Each row has 10 numbers. Find the missing one.',
+    prompt: 'This is part of a 100 chart. What number goes where the question mark is?',
     figure: {
       type: 'table',
       rows: [-10, 0, 10].map((row) => [-1, 0, 1].map((column) => cell(row, column))),

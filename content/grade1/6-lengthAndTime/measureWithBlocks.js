@@ -44,7 +44,7 @@ function cutTheRibbon(random, difficulty) {
   return {
     story: true,
     prompt: wasCut
-      ? `${who} cut off a piece ${cut} blocks long. This is left. How long was the ribbon at first?`
+      ? `${who} cut ${cut} blocks of ribbon off. You see what is left. How long was it at first?`
       : `${who} will cut off a piece ${cut} blocks long. How long will this ribbon be?`,
     figure: overBlocks(length, 'ribbon'),
     answer,

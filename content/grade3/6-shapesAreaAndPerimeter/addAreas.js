@@ -85,7 +85,7 @@ function twoPartsStory(random, difficulty) {
     story: true,
     prompt: takesAway
       ? `${random.person()}’s ${place} is ${big}. A ${hole} takes up ${small} of it. What area is left?`
-      : `${random.person()}’s ${place} is made of two rectangles. One is ${big}. The other is ${small}. What is its area?`,
+      : `${random.person()}’s ${place} is made of two rectangles. One is ${big}. The other is ${small}. What is the area in all?`,
     unit: `${unit}²`,
     answer,
     steps: [

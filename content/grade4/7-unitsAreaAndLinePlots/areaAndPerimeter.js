@@ -91,7 +91,7 @@ const gardenStory = onRectangle(({ length, width, unit, area, perimeter }, rando
   }
   return {
     story: true,
-    prompt: `${place} ${length} ${unit} long and ${width} ${unit} wide, with a fence 2 ${unit} high. How much ground does it cover?`,
+    prompt: `${place} ${length} ${unit} long and ${width} ${unit} wide, with a fence 2 ${unit} high. How much ground is inside the fence?`,
     answer: area,
     unit: `${unit}²`,
     steps: [

@@ -39,7 +39,7 @@ function drawAnAngle(random, difficulty) {
   const [larger, smaller] = [Math.max(size, wanted), Math.min(size, wanted)];
   return {
     story: true,
-    prompt: `${random.person()} wants an angle of ${wanted}°. By how many degrees must this one ${wanted > size ? 'open' : 'close'}?`,
+    prompt: `${random.person()} wants an angle of ${wanted}°. How many more degrees must this one ${wanted > size ? 'open' : 'close'}?`,
     figure,
     unit: '°',
     answer: larger - smaller,

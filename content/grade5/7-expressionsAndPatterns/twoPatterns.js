@@ -63,7 +63,7 @@ function patternGraph(random, difficulty) {
   const jumps = random.int(...level(difficulty, [4, 4], [5, 7], [9, 12]));
   if (across === up) return null;
   return {
-    prompt: `These points follow a pattern. Complete a later point.\n(${across * jumps}, ?)`,
+    prompt: `These points follow a pattern. So does this one. What is missing?\n(${across * jumps}, ?)`,
     figure: {
       type: 'coordinatePlane',
       x: [0, 8],

@@ -14,7 +14,7 @@ function countTheNames(random, difficulty) {
   if (fitting.length === 0) return null;
   const failing = offered.find((family) => !fitting.includes(family));
   return {
-    prompt: `How many of these names fit it: ${offered.join(', ')}?`,
+    prompt: `How many names fit the shape: ${offered.join(', ')}?`,
     figure: markedQuadrilateral(random, name, difficulty),
     answer: fitting.length,
     steps: [

@@ -55,7 +55,7 @@ function ratioGraph(random, difficulty) {
   const { given, solution } = scaleRatio(ratio, 1, to);
   return {
     ...solution,
-    prompt: `The points show equivalent ratios. Complete another such point.\n(${given}, ?)`,
+    prompt: `The points show equivalent ratios. So does this one. What is missing?\n(${given}, ?)`,
     figure: {
       type: 'coordinatePlane',
       x: [0, 11],

@@ -10,7 +10,7 @@ function miscount(start, end, who) {
   const [sign, move, slip] =
     end > start ? ['+', plus, 'countsStartingNumber'] : ['−', minus, 'countsBackFromStart'];
   return {
-    prompt: `${who} counts ${counted.slice(0, -1).join(', ')} and gets ${counted.at(-2)}. What is the right answer?\n${start} ${sign} ${hops} = ?`,
+    prompt: `${who} counts ${counted.slice(0, -1).join(', ')} and gets ${counted.at(-2)}. That is not right. Fix it.\n${start} ${sign} ${hops} = ?`,
     answer: end,
     steps: [
       `${who} counted the ${start}. That is where we start, so it is not a hop.`,

@@ -44,7 +44,7 @@ export const areaQuotient = (draw) => (random, difficulty) => {
   const parts = placeParts(quotient);
   if (parts.length < 2) return null;
   return {
-    prompt: `Divide each box by ${divisor}, then add along the top.\n${num(divisor * quotient)} ÷ ${divisor} = ?`,
+    prompt: `Divide each box by ${divisor}, then add your answers.\n${num(divisor * quotient)} ÷ ${divisor} = ?`,
     figure: {
       type: 'areaModel',
       rows: [divisor],

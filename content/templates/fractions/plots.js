@@ -117,7 +117,7 @@ export const FITTING_IN = {
     ['gallon', 'One jug holds {B}. How many jugs of water make {A}?', 'jug'],
     [
       'pound',
-      '{who} needs {A} of clay[ in {n} days]. One block weighs {B}. How many blocks is that?',
+      '{who} needs {A} of clay. One block weighs {B}[ and costs {n} cents]. How many blocks are needed?',
       'block',
     ],
     [
@@ -164,7 +164,7 @@ export const FINDING_THE_WHOLE = {
     ['gallon', 'It takes {A} of water to fill {b} of a tank. How much does the whole tank hold?'],
     [
       'mile',
-      '{who} has walked {A}[ and passed {n} trees]. That is {b} of a trail. How long is the whole trail?',
+      '{who} has[ passed {n} trees and] walked {A}. That is {b} of a trail. How long is the whole trail?',
     ],
   ],
 };

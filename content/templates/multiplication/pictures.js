@@ -17,7 +17,7 @@ export const countGroups =
     const icon = pickIcon(random);
     return {
       prompt: more
-        ? `You make ${more} more groups like these. How many ${plural(icon)} are there in all then?`
+        ? `You make ${more} more groups like these. How many ${plural(icon)} will there be in all?`
         : `The groups are equal. How many ${plural(icon)} are there in all?`,
       figure: groupsFigure(shown, size, icon),
       answer: groups * size,
@@ -41,7 +41,7 @@ export const countArray =
     const icon = pickIcon(random);
     return {
       prompt: more
-        ? `You add ${more} more rows like these. How many ${plural(icon)} are there in all then?`
+        ? `You add ${more} more rows like these. How many ${plural(icon)} will there be in all?`
         : `How many ${plural(icon)} are in this array?`,
       figure: { type: 'array', rows: shown, columns, icon },
       answer: rows * columns,

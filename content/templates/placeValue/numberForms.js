@@ -114,7 +114,7 @@ export const digitValue = template((number, random, difficulty) => {
   return {
     prompt:
       difficulty === 3
-        ? `Write ${backward} backward. What is the ${digit} worth now?`
+        ? `${backward} is read backward. What is the ${digit} worth now?`
         : `What is the ${digit} worth in ${number}?`,
     figure: difficulty === 1 && blocksOf(number),
     answer: digit * place,

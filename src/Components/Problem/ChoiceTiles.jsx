@@ -19,7 +19,7 @@ function arrange({ choices, choiceFigures, figure }, { width, gap, tile, key, le
     choiceFigures || roomIn(across) / ems >= Math.max(fontSizes.title, leastText) ? across : 1;
   const isList = columns === 1;
 
-  const growth = choiceFigures && !figure ? 1.5 : 1;
+  const growth = choiceFigures && !figure ? 2 : 1;
   const height = isList ? key : tile * growth;
   const tallest = (height - space.lg) / (choices.some(hasFraction) ? 2.2 : 1.25);
   const most = Math.min(tallest, isList ? fontSizes.heading : fontSizes.brand);

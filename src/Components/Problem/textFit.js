@@ -33,16 +33,36 @@ export const sizeToFit = (ems, room, least, most) =>
 const OPERATOR = /^[+−×÷=<>≤≥:]$/;
 const LONGEST_PHRASE = 9;
 
-/** Groups a line's words so that a short sum is never split over two lines. */
-export function phrasesOf({ words }) {
-  const isOperator = (word) => word.length === 1 && OPERATOR.test(word[0].text);
-  const phrases = [];
-  for (const word of words) {
-    const phrase = phrases.at(-1);
-    const continuesSum = phrase && (isOperator(word) || isOperator(phrase.at(-1)));
-    if (continuesSum && lineWidth({ words: [...phrase, word] }) <= LONGEST_PHRASE)
-      phrase.push(word);
-    else phrases.push([word]);
+const UNIT = /^(mm|cm|km|m|ft|yd|mi|kg|g|lb|oz|mL|L|in(?=.))[²³]?[.,?]?$/;
+
+const isOperator = (word) => word.length === 1 && OPERATOR.test(word[0].text);
+const textOf = (words) =>
+  words
+    .flat()
+    .map(({ text = '0' }) => text)
+    .join('');
+
+const isOneTerm = (before, next) =>
+  /\([^)]*$/.test(textOf(before)) || (/\d$/.test(textOf(before)) && UNIT.test(textOf(next)));
+
+const isOneSum = (before, next) => isOperator(next[0]) || isOperator(before.at(-1));
+
+function joinPhrases(phrases, belongTogether) {
+  const joined = [];
+  for (const next of phrases) {
+    const before = joined.at(-1);
+    const fits = before && lineWidth({ words: [...before, ...next] }) <= LONGEST_PHRASE;
+    if (fits && belongTogether(before, next)) before.push(...next);
+    else joined.push(next);
   }
-  return phrases;
+  return joined;
+}
+
+/** Groups a line's words so that no bracket, measure or short sum is split over two lines. */
+export function phrasesOf({ words }) {
+  const terms = joinPhrases(
+    words.map((word) => [word]),
+    isOneTerm,
+  );
+  return joinPhrases(terms, isOneSum);
 }

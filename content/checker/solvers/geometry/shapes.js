@@ -98,7 +98,7 @@ export default [
     [...Object.keys(DEFINITIONS), 'quadrilateral'].find((name) => isA(name, points)),
   ),
   onShapes(
-    /names fit it: (.+)\?/,
+    /names fit the shape: (.+)\?/,
     ([points], [, names]) => names.split(', ').filter((name) => isA(name, points)).length,
   ),
   countShapes(

@@ -50,7 +50,7 @@ export default [
   ),
   ...figureFormulas('lengths', firstSize, [
     [/^How many blocks long/, 'v'],
-    [/This is left/, 'v + a'],
+    [/You see what is left/, 'v + a'],
     [/will cut off/, 'v − a'],
     [/^Each block is/, 'v × a'],
     [/How long is each block/, 'a ÷ v'],
